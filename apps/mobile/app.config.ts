@@ -1,0 +1,54 @@
+import type { ExpoConfig } from 'expo/config';
+
+const appId = process.env.ERRAND_APP_ID ?? 'app.errandbooking';
+const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
+const brandColor = '#0B6E5F';
+
+const config: ExpoConfig = {
+  name: 'Errand Booking',
+  slug: 'errand-booking',
+  scheme: 'errandbooking',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: appId, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: appId,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: brandColor,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-router',
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: brandColor }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location fills in a stop for you. For partners, it finds tasks nearby and shows the customer where you are.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification.png', color: brandColor }],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
+  ],
+  extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
+};
+
+export default config;

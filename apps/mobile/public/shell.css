@@ -1,0 +1,42 @@
+/* What the page needs before the app has loaded. The colours match src/ui/tokens.ts. */
+html,
+body,
+#root {
+  height: 100%;
+}
+
+body {
+  margin: 0;
+  overflow: hidden;
+  background: #ffffff;
+  -webkit-font-smoothing: antialiased;
+  --focus: #0b6e5f;
+}
+
+#root {
+  display: flex;
+}
+
+:focus-visible {
+  outline: 2px solid var(--focus);
+  outline-offset: 2px;
+}
+
+/* Fields show focus with their own border. */
+input:focus-visible,
+textarea:focus-visible {
+  outline: none;
+}
+
+/* A browser scrolls "overflow: hidden" to reveal a focused control, which would shift the sheet off its place. */
+[data-testid="map-sheet"] > div {
+  /* biome-ignore lint/complexity/noImportantStyles: the sheet library sets overflow inline */
+  overflow: clip !important;
+}
+
+@media (prefers-color-scheme: dark) {
+  body {
+    background: #111315;
+    --focus: #4fd1b8;
+  }
+}

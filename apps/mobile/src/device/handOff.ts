@@ -1,0 +1,29 @@
+import type { LatLng } from '@errand/domain';
+import { Linking, Platform } from 'react-native';
+
+function succeeded(attempt: Promise<unknown>): Promise<boolean> {
+  return attempt.then(
+    () => true,
+    () => false,
+  );
+}
+
+/** Opens directions in the maps app. Resolves to whether an app took the request. */
+export function openDirections({ lat, lng }: LatLng): Promise<boolean> {
+  const url = Platform.select({
+    ios: `https://maps.apple.com/?daddr=${lat},${lng}`,
+    default: `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`,
+  });
+  return succeeded(Linking.openURL(url));
+}
+
+export function dial(phone: string): Promise<boolean> {
+  return succeeded(Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`));
+}
+
+/** A page cannot open the browser's settings, so there the screen has to explain the way in words. */
+export const canOpenSettings: boolean = Platform.OS !== 'web';
+
+export async function openSettings(): Promise<boolean> {
+  return canOpenSettings && succeeded(Linking.openSettings());
+}

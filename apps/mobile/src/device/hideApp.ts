@@ -1,0 +1,4 @@
+/** Hides the app behind a dialog from screen readers until the result is called. A phone's modal does so itself. */
+export function hideAppFromReaders(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,16 @@
+export { copyText } from './clipboard';
+export { onForegroundChange } from './foreground';
+export { canOpenSettings, dial, openDirections, openSettings } from './handOff';
+export { hideAppFromReaders } from './hideApp';
+export { newId } from './id';
+export { deviceRegion, deviceTimeZone } from './locale';
+export { currentPosition, locationPermission, watchPosition } from './location';
+export { DeviceMap } from './map/DeviceMap';
+export type { DeviceMapProps, MapArea, MapInsets, MapPartner, MapStop } from './map/types';
+export { onNetworkChange } from './network';
+export { askToNotify, notify, onNotificationTap } from './notifications';
+export { serverUrl } from './serverUrl';
+export { storage } from './storage';
+export { ToastHost, toast } from './toast';
+export { tokenStore } from './tokenStore';
+export type { LocalNotification, LocationResult, Permission, ToastKind } from './types';

@@ -1,0 +1,13 @@
+import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { NativeMap } from './NativeMap';
+import { StopsWithoutMap } from './StopsWithoutMap';
+import type { DeviceMapProps } from './types';
+
+export function DeviceMap(props: DeviceMapProps): ReactNode {
+  // Google's map crashes an Android build that has no key. Expo Go brings its own.
+  const hasMap = Platform.OS !== 'android' || isRunningInExpoGo() || Constants.expoConfig?.extra?.hasGoogleMapsKey;
+  return hasMap ? <NativeMap {...props} /> : <StopsWithoutMap {...props} />;
+}

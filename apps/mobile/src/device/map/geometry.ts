@@ -1,0 +1,43 @@
+import type { LatLng } from '@errand/domain';
+import { t } from '@errand/messages';
+import type { DeviceMapProps, MapArea, MapInsets, MapStop } from './types';
+
+export type Bounds = { south: number; west: number; north: number; east: number };
+
+/** About 450 m each way, so that a single pin is shown with its neighbourhood. */
+const marginDegrees = 0.004;
+
+export function areaPolygons(area: MapArea | null | undefined): LatLng[][][] {
+  return (area ?? []).map((polygon) => polygon.map((ring) => ring.map(([lng = 0, lat = 0]) => ({ lat, lng }))));
+}
+
+/** The box around the pins, or around the area while there are none. */
+export function boundsToShow({ stops, partner, area }: DeviceMapProps): Bounds | null {
+  const pins = partner ? [...stops, partner] : stops;
+  const points: readonly LatLng[] = pins.length > 0 ? pins : areaPolygons(area).flat(2);
+  if (points.length === 0) return null;
+  return points.reduce(
+    (box, { lat, lng }) => ({
+      south: Math.min(box.south, lat - marginDegrees),
+      west: Math.min(box.west, lng - marginDegrees),
+      north: Math.max(box.north, lat + marginDegrees),
+      east: Math.max(box.east, lng + marginDegrees),
+    }),
+    { south: 90, west: 180, north: -90, east: -180 },
+  );
+}
+
+/** Changes when the view should be fitted again. A moving partner does not, so the map stays where it was put. */
+export function framingKey({ stops, partner, area, insets }: DeviceMapProps): string {
+  const subject = stops.length > 0 ? stops.map(({ lat, lng }) => [lat, lng]) : area?.[0]?.[0]?.[0];
+  return JSON.stringify([subject, Boolean(partner), insets]);
+}
+
+/** Leaves room for the pins' labels. */
+export function fitPadding({ top, bottom }: MapInsets): Record<'top' | 'right' | 'bottom' | 'left', number> {
+  return { top: top + 20, right: 64, bottom: bottom + 40, left: 64 };
+}
+
+export function describeStop(stop: MapStop, index: number): string {
+  return t('ui.map.stop', { number: index + 1, label: stop.label });
+}

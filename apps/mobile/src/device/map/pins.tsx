@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { describeStop } from './geometry';
+import type { MapColors, MapStop } from './types';
+
+export const stopPinSize = { width: 132, height: 54, dot: 28 };
+export const partnerPinSize = 52;
+
+type StopPinProps = { stop: MapStop; index: number; colors: MapColors };
+
+export function StopPin({ stop, index, colors }: StopPinProps): ReactNode {
+  const fill = stop.done ? colors.muted : colors.text;
+  return (
+    <View accessible role="img" aria-label={describeStop(stop, index)} style={styles.stop}>
+      <View style={[styles.dot, { backgroundColor: fill, borderColor: colors.background }]}>
+        <Text allowFontScaling={false} style={[styles.number, { color: colors.background }]}>
+          {stop.done ? '✓' : index + 1}
+        </Text>
+      </View>
+      <View style={[styles.tag, { backgroundColor: colors.background }]}>
+        <Text allowFontScaling={false} numberOfLines={1} style={[styles.label, { color: colors.text }]}>
+          {stop.label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function PartnerPin({ label, colors }: { label: string; colors: MapColors }): ReactNode {
+  return (
+    <View accessible role="img" aria-label={label}>
+      <Svg width={partnerPinSize} height={partnerPinSize} viewBox="0 0 52 52">
+        <Circle cx={26} cy={26} r={26} fill={colors.accent} opacity={0.2} />
+        <Circle cx={26} cy={26} r={16} fill={colors.accent} stroke={colors.background} strokeWidth={3} />
+        <Circle cx={26} cy={22} r={3.6} fill={colors.onAccent} />
+        <Path d="M19.5 33a6.5 6 0 0 1 13 0z" fill={colors.onAccent} />
+      </Svg>
+    </View>
+  );
+}
+
+const shadow = '0 1px 4px rgba(0, 0, 0, 0.25)';
+
+const styles = StyleSheet.create({
+  stop: { width: stopPinSize.width, height: stopPinSize.height, alignItems: 'center', gap: 2 },
+  dot: {
+    width: stopPinSize.dot,
+    height: stopPinSize.dot,
+    borderRadius: stopPinSize.dot / 2,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    boxShadow: shadow,
+  },
+  number: { fontSize: 13, fontWeight: '600' },
+  tag: { maxWidth: '100%', borderRadius: 6, paddingHorizontal: 6, paddingVertical: 2, boxShadow: shadow },
+  label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+});

@@ -1,0 +1,8 @@
+export function onNetworkChange(listener: (online: boolean) => void): () => void {
+  const report = (): void => listener(navigator.onLine);
+  const listening = new AbortController();
+  window.addEventListener('online', report, { signal: listening.signal });
+  window.addEventListener('offline', report, { signal: listening.signal });
+  report();
+  return () => listening.abort();
+}

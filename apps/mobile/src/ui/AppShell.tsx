@@ -1,0 +1,36 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ToastHost } from '@/device';
+import { useTheme } from './theme';
+import { size } from './tokens';
+
+/** Wraps the root layout. The router already provides the safe area. */
+export function AppShell({ children }: { children: ReactNode }): ReactNode {
+  const { colors, dark } = useTheme();
+  const navigationTheme = useMemo(() => {
+    const base = dark ? DarkTheme : DefaultTheme;
+    const { accent: primary, background, text, line: border, danger: notification } = colors;
+    return { ...base, colors: { primary, background, card: background, text, border, notification } };
+  }, [colors, dark]);
+
+  useEffect(() => void setBackgroundColorAsync(colors.background), [colors.background]);
+
+  return (
+    <GestureHandlerRootView style={[styles.window, { backgroundColor: colors.surface }]}>
+      <StatusBar style="auto" />
+      <View style={[styles.column, { backgroundColor: colors.background, boxShadow: `0 0 0 1px ${colors.line}` }]}>
+        <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+      </View>
+      <ToastHost dark={dark} />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: size.column },
+});

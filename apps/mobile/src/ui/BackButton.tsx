@@ -1,0 +1,21 @@
+import { t } from '@errand/messages';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { IconButton } from './IconButton';
+
+/** True goes to the previous screen; a function takes over. */
+export type Back = boolean | (() => void);
+
+/** A screen opened by a link or a reload has nothing behind it, so Back leads home. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function BackButton({ back, floating }: { back?: Back; floating?: boolean }): ReactNode {
+  if (!back) return null;
+  const onPress = back === true ? goBack : back;
+  return (
+    <IconButton icon="arrow-left" label={t('ui.back')} onPress={onPress} variant={floating ? 'floating' : 'plain'} />
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon } from './Icon';
+import type { IconName } from './icons';
+import { Column } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useTheme } from './theme';
+import { type ColorName, radius, size, space } from './tokens';
+
+type Look = { ground?: ColorName; ink: ColorName };
+
+export const buttonLooks = {
+  filled: { ground: 'accent', ink: 'onAccent' },
+  tonal: { ground: 'accentSoft', ink: 'accent' },
+  plain: { ground: undefined, ink: 'accent' },
+  danger: { ground: 'dangerSoft', ink: 'danger' },
+} satisfies Record<string, Look>;
+
+export type ButtonProps = {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof buttonLooks;
+  icon?: IconName;
+  busy?: boolean;
+  disabled?: boolean;
+  /** Disables the button and says why above it. */
+  disabledReason?: string | null;
+  /** 48 high instead of 56, for actions inside cards and rows. */
+  compact?: boolean;
+  /** Shares a row equally with its neighbours. */
+  grow?: boolean;
+  /** A fuller name for screen readers, where the label alone is ambiguous. */
+  accessibilityLabel?: string;
+};
+
+export function Button(props: ButtonProps): ReactNode {
+  const { label, onPress, variant = 'filled', icon, busy = false, disabledReason, compact, grow } = props;
+  const { colors } = useTheme();
+  const disabled = Boolean(props.disabled || disabledReason);
+  const usual: Look = buttonLooks[variant];
+  const { ground, ink }: Look = disabled ? { ground: usual.ground && 'surface', ink: 'muted' } : usual;
+  return (
+    <Column gap="sm" grow={grow}>
+      {disabledReason ? (
+        <Text variant="secondary" color="muted" align="center" aria-live="polite">
+          {disabledReason}
+        </Text>
+      ) : null}
+      <Touchable
+        label={props.accessibilityLabel ?? label}
+        accessibilityHint={disabledReason ?? undefined}
+        aria-busy={busy}
+        disabled={disabled || busy}
+        onPress={() => onPress()}
+        style={[styles.button, !compact && { minHeight: size.action }, ground && { backgroundColor: colors[ground] }]}
+      >
+        {busy ? <ActivityIndicator aria-hidden color={colors[ink]} /> : icon && <Icon name={icon} color={ink} />}
+        <Text bold tabular color={ink} align="center">
+          {label}
+        </Text>
+      </Touchable>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+  },
+});

@@ -1,0 +1,60 @@
+import { t } from '@errand/messages';
+import type { ReactNode } from 'react';
+import { Icon } from './Icon';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+
+export type FieldText = {
+  label: string;
+  /** Keeps the label for screen readers only. */
+  hideLabel?: boolean;
+  optional?: boolean;
+  hint?: string;
+  error?: string | null;
+};
+
+export function FieldError({ message }: { message: string }): ReactNode {
+  return (
+    <Row gap="xs" accessible role="alert" aria-live="polite" style={{ flexShrink: 1 }}>
+      <Icon name="circle-alert" color="danger" size={16} />
+      <Text variant="secondary" color="danger">
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+type FieldProps = FieldText & { counter?: ReactNode; children: ReactNode };
+
+/** The label above a control, and the hint or error below it. */
+export function Field({ label, hideLabel, optional, hint, error, counter, children }: FieldProps): ReactNode {
+  return (
+    <Column gap="sm">
+      {hideLabel ? null : (
+        <Row justify="space-between">
+          <Text variant="secondary" bold>
+            {label}
+          </Text>
+          {optional ? (
+            <Text variant="secondary" color="muted">
+              {t('ui.optional')}
+            </Text>
+          ) : null}
+        </Row>
+      )}
+      {children}
+      {error || hint || counter ? (
+        <Row justify="space-between" align="flex-start">
+          {error ? (
+            <FieldError message={error} />
+          ) : (
+            <Text variant="secondary" color="muted">
+              {hint}
+            </Text>
+          )}
+          {counter}
+        </Row>
+      ) : null}
+    </Column>
+  );
+}

@@ -1,0 +1,132 @@
+import { t } from '@errand/messages';
+import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, type ReactNode, use, useMemo, useRef, useState } from 'react';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { MapInsets } from '@/device';
+import { type Back, BackButton } from './BackButton';
+import { Footer, useBottomInset } from './Footer';
+import { IconButton } from './IconButton';
+import { Column, Row } from './layout';
+import { useTheme } from './theme';
+import { floatingShadow, radius, size, space } from './tokens';
+
+type MapSheetProps = {
+  /** Draws the map, given how much of it the top buttons and the resting sheet cover. */
+  renderMap: (insets: MapInsets) => ReactNode;
+  /** Always in view, even with the sheet at its lowest. */
+  summary: ReactNode;
+  back?: Back;
+  /** Floats over the map at the top right. */
+  actions?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+const [lowest, middle, highest] = [0, 1, 2];
+
+// The library remounts a handle whose component changes, so the handle's content arrives by context.
+const HandleContent = createContext<ReactNode>(null);
+
+function Handle(): ReactNode {
+  return use(HandleContent);
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, styles.background, { backgroundColor: useTheme().colors.raised }]} />;
+}
+
+/** A whole screen: a full-bleed map under a sheet with three resting heights. */
+export function MapSheet({ renderMap, summary, back, actions, footer, children }: MapSheetProps): ReactNode {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const homeBar = footer ? 0 : bottomInset;
+  const sheet = useRef<BottomSheet>(null);
+  const [stageHeight, setStageHeight] = useState(useWindowDimensions().height);
+  const [handleHeight, setHandleHeight] = useState(96);
+  const [index, setIndex] = useState(middle);
+
+  const topBar = top + size.touch + 2 * space.sm;
+  const snapPoints = useMemo(() => {
+    const high = Math.max(stageHeight - topBar, 3);
+    const low = Math.min(handleHeight + homeBar, high - 2);
+    return [low, Math.max(Math.min(Math.round(stageHeight * 0.56), high - 1), low + 1), high];
+  }, [stageHeight, topBar, handleHeight, homeBar]);
+  const expanded = index === highest;
+
+  const handle = (
+    <View onLayout={({ nativeEvent }) => setHandleHeight(Math.ceil(nativeEvent.layout.height))} style={styles.handle}>
+      <View style={[styles.grabber, { backgroundColor: colors.line }]} />
+      <Row align="flex-start">
+        <Column grow gap="xs">
+          {summary}
+        </Column>
+        <IconButton
+          variant="surface"
+          icon={expanded ? 'chevron-down' : 'chevron-up'}
+          label={expanded ? t('ui.showLess') : t('ui.showMore')}
+          onPress={() => sheet.current?.snapToIndex(expanded ? lowest : highest)}
+        />
+      </Row>
+    </View>
+  );
+  const content = (
+    <Column gap="lg" style={[styles.content, { paddingBottom: homeBar + space.xl }]}>
+      {children}
+    </Column>
+  );
+
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.background }]}>
+      <View
+        testID="map-sheet"
+        style={styles.fill}
+        onLayout={({ nativeEvent }) => setStageHeight(nativeEvent.layout.height)}
+      >
+        {renderMap({ top: topBar, bottom: snapPoints[Math.min(index, middle)] ?? 0 })}
+        <HandleContent value={handle}>
+          <BottomSheet
+            ref={sheet}
+            index={middle}
+            snapPoints={snapPoints}
+            onChange={(next) => setIndex(Math.max(next, lowest))}
+            animateOnMount={false}
+            enableDynamicSizing={false}
+            enableContentPanningGesture={Platform.OS !== 'web'}
+            handleComponent={Handle}
+            backgroundComponent={Background}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+          >
+            {Platform.OS === 'web' ? (
+              // The library's own scroller ignores a mouse wheel until the sheet is at its highest.
+              <View style={{ height: Math.max(0, (snapPoints[Math.max(index, middle)] ?? 0) - handleHeight) }}>
+                <ScrollView>{content}</ScrollView>
+              </View>
+            ) : (
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+            )}
+          </BottomSheet>
+        </HandleContent>
+      </View>
+      <View style={[styles.corner, { top: top + space.sm, left: space.lg }]}>
+        <BackButton back={back} floating />
+      </View>
+      <Row gap="sm" style={[styles.corner, { top: top + space.sm, right: space.lg }]}>
+        {actions}
+      </Row>
+      {footer ? <Footer ground="raised">{footer}</Footer> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  corner: { position: 'absolute', minHeight: size.touch },
+  background: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, boxShadow: floatingShadow },
+  handle: { gap: space.md, paddingTop: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  grabber: { alignSelf: 'center', width: 36, height: 4, borderRadius: 2 },
+  content: { paddingHorizontal: space.lg },
+});

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, IconTile } from './Icon';
+import type { IconName } from './icons';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { size, space, type TintName } from './tokens';
+
+type ListRowProps = {
+  title: string;
+  detail?: string;
+  /** Right-aligned, such as a price or a time. */
+  value?: string;
+  icon?: IconName;
+  tint?: TintName;
+  leading?: ReactNode;
+  /** Sits outside the tappable part, so it may be a button of its own. It replaces the chevron. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** The name of the tap. By default, the row's own words. */
+  label?: string;
+  numberOfLines?: number;
+  /** Shown under the detail, such as a badge. */
+  children?: ReactNode;
+};
+
+export function ListRow(props: ListRowProps): ReactNode {
+  const { title, detail, value, icon, tint, leading, trailing, onPress, label, numberOfLines, children } = props;
+  const content = (
+    <>
+      {icon ? <IconTile name={icon} tint={tint} /> : leading}
+      <Column grow gap="none">
+        <Text bold color={tint === 'danger' ? 'danger' : 'text'} numberOfLines={numberOfLines}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="secondary" color="muted" numberOfLines={numberOfLines}>
+            {detail}
+          </Text>
+        ) : null}
+        {children ? <View style={{ marginTop: space.xs }}>{children}</View> : null}
+      </Column>
+      {value ? <Text tabular>{value}</Text> : null}
+      {onPress && !trailing ? <Icon name="chevron-right" color="muted" /> : null}
+    </>
+  );
+  return (
+    <Row gap="sm">
+      {onPress ? (
+        <Touchable
+          label={label ?? [title, detail, value].filter(Boolean).join(', ')}
+          onPress={() => onPress()}
+          style={styles.row}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.row}>{content}</View>
+      )}
+      {trailing}
+    </Row>
+  );
+}
+
+type AmountRowProps = { label: string; amount: string; detail?: string; total?: boolean; credit?: boolean };
+
+/** Read as one line, "Total, ₹117". */
+export function AmountRow({ label, amount, detail, total, credit }: AmountRowProps): ReactNode {
+  return (
+    <Row accessible role="group" aria-label={`${label}, ${amount}`} accessibilityHint={detail} align="baseline">
+      <Column grow gap="none">
+        <Text bold={total}>{label}</Text>
+        {detail ? (
+          <Text variant="secondary" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+      <Text tabular role="none" variant={total ? 'section' : 'body'} color={credit ? 'accent' : 'text'} align="right">
+        {amount}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.action,
+    paddingVertical: space.sm,
+  },
+});
