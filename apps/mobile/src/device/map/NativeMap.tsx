@@ -56,7 +56,6 @@ export function NativeMap(props: DeviceMapProps): ReactNode {
     () =>
       areaPolygons(area).map(([outer = [], ...holes], index) => (
         <Polygon
-          // biome-ignore lint/suspicious/noArrayIndexKey: an area's parts never change order
           key={index}
           coordinates={outer.map(toCoordinate)}
           holes={holes.map((hole) => hole.map(toCoordinate))}

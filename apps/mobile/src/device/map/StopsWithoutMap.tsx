@@ -10,7 +10,6 @@ export function StopsWithoutMap({ stops, partner, insets, colors }: DeviceMapPro
     <View aria-label={t('ui.map.label')} style={[StyleSheet.absoluteFill, styles.stops, ground]}>
       {partner ? <PartnerPin label={partner.label} colors={colors} /> : null}
       {stops.map((stop, index) => (
-        // biome-ignore lint/suspicious/noArrayIndexKey: a stop's place in the list is its number
         <StopPin key={index} stop={stop} index={index} colors={colors} />
       ))}
     </View>

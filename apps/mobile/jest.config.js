@@ -1,0 +1,42 @@
+// The presets must be loaded after this: it keeps Node's own fetch, so that screens can talk to a real server.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+/** Packages that ship only ES modules or untranspiled source. */
+const untranspiled = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'burnt',
+  'dinero.js',
+  'lucide-react-native',
+  '@shopify/flash-list',
+  '@gorhom',
+];
+
+function project(platform) {
+  const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${untranspiled.join('|')}))`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // The router's test helpers swap in this mock, which lacks what the bottom sheet needs.
+      '^react-native-reanimated/mock$': '<rootDir>/test/support/realReanimated.js',
+      // The preset resolves packages as a phone would, which gives the stub that ws ships for browsers.
+      '^ws$': require.resolve('ws'),
+    },
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.tsx'],
+  };
+}
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

@@ -1,0 +1,58 @@
+import { createElement, useImperativeHandle } from 'react';
+import { View } from 'react-native';
+import { currentFix, phone } from './phone';
+
+function subscribe(listeners, listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
+
+export const secureStore = {
+  getItemAsync: async (key) => phone.keychain.get(key) ?? null,
+  setItemAsync: async (key, value) => void phone.keychain.set(key, value),
+  deleteItemAsync: async (key) => void phone.keychain.delete(key),
+};
+
+const locationPermission = async () => ({
+  granted: phone.locationAllowed,
+  status: phone.locationAllowed ? 'granted' : 'denied',
+});
+
+export const location = {
+  Accuracy: { High: 4 },
+  getForegroundPermissionsAsync: locationPermission,
+  requestForegroundPermissionsAsync: locationPermission,
+  getCurrentPositionAsync: async () => currentFix(),
+  watchPositionAsync: async (_options, listener) => {
+    listener(currentFix());
+    return subscribe(phone.positionWatchers, listener);
+  },
+};
+
+export const notifications = {
+  AndroidImportance: { HIGH: 6 },
+  setNotificationHandler: () => {},
+  setNotificationChannelAsync: async () => {},
+  getPermissionsAsync: async () => ({ granted: true }),
+  requestPermissionsAsync: async () => ({ granted: true }),
+  scheduleNotificationAsync: async ({ content }) => void phone.notifications.push(content),
+  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse: () => {},
+  addNotificationResponseReceivedListener: (listener) => subscribe(phone.tapListeners, listener),
+};
+
+export const clipboard = {
+  setStringAsync: async (text) => {
+    phone.clipboard = text;
+    return true;
+  },
+};
+
+export const burnt = { toast: ({ title }) => phone.toasts.push(title) };
+
+function MapView({ ref, ...props }) {
+  useImperativeHandle(ref, () => ({ fitToCoordinates: () => {} }));
+  return createElement(View, props);
+}
+
+export const maps = { __esModule: true, default: MapView, Marker: View, Polygon: View, Polyline: View };

@@ -1,0 +1,32 @@
+function freshPhone() {
+  return {
+    keychain: new Map(),
+    clipboard: '',
+    toasts: [],
+    notifications: [],
+    tapListeners: new Set(),
+    locationAllowed: true,
+    position: { lat: 12.97, lng: 77.59 },
+    positionWatchers: new Set(),
+  };
+}
+
+/** What the stand-ins for native modules hold. Tests set it up and read it back. */
+export const phone = freshPhone();
+
+export function resetPhone() {
+  Object.assign(phone, freshPhone());
+}
+
+export function currentFix() {
+  return { coords: { latitude: phone.position.lat, longitude: phone.position.lng } };
+}
+
+export function movePhone(position) {
+  phone.position = position;
+  for (const watcher of phone.positionWatchers) watcher(currentFix());
+}
+
+export function tapNotification(content) {
+  for (const listener of phone.tapListeners) listener({ notification: { request: { content } } });
+}

@@ -1,0 +1,26 @@
+import 'react-native-gesture-handler/jestSetup';
+import WebSocket from 'ws';
+
+// Only native modules are replaced. The network, the router and the app's own code are real.
+globalThis.WebSocket = WebSocket;
+
+jest.mock('expo-secure-store', () => require('./nativeModules').secureStore);
+jest.mock('expo-location', () => require('./nativeModules').location);
+jest.mock('expo-notifications', () => require('./nativeModules').notifications);
+jest.mock('expo-clipboard', () => require('./nativeModules').clipboard);
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ timeZone: 'Asia/Kolkata' }],
+  getLocales: () => [{ regionCode: 'IN' }],
+}));
+jest.mock('burnt', () => require('./nativeModules').burnt);
+jest.mock('react-native-maps', () => require('./nativeModules').maps);
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+beforeEach(async () => {
+  require('./phone').resetPhone();
+  await require('@react-native-async-storage/async-storage').clear();
+});
