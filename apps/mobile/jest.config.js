@@ -32,6 +32,8 @@ function project(platform) {
       '^@/(.*)$': '<rootDir>/src/$1',
       // The router's test helpers swap in this mock, which lacks what the bottom sheet needs.
       '^react-native-reanimated/mock$': '<rootDir>/test/support/realReanimated.js',
+      // Metro takes this from source, where its callbacks become worklets; Jest would take the compiled copy.
+      '^react-native-gesture-handler/(ReanimatedSwipeable)$': 'react-native-gesture-handler/src/components/$1',
       // The preset resolves packages as a phone would, which gives the stub that ws ships for browsers.
       '^ws$': require.resolve('ws'),
     },
