@@ -1,0 +1,82 @@
+import { canBeMisspelt, isTypoOf } from './gazetteer-words';
+
+/** A way to read the typed words, as Postgres text-search queries. Words hold only letters and digits. */
+export interface Reading {
+  /** A cheap condition for the index, which every match meets. */
+  indexed: string;
+  /** What a place must match. */
+  full: string;
+  /** The whole words that the person may have meant. */
+  meant: string[];
+  wordCount: number;
+}
+
+/** One typo: the typed words from `from` up to `to` stand for all of `meant`. */
+interface Correction {
+  from: number;
+  to: number;
+  meant: string[];
+}
+
+const MIN_SPLIT_LETTERS = 3;
+
+const startingWith = (word: string): string => `'${word}':*`;
+const all = (terms: string[]): string => `(${terms.join(' & ')})`;
+const any = (terms: string[]): string => `(${terms.join(' | ')})`;
+
+export function allWholeWords(words: string[]): string {
+  return all(words.map((word) => `'${word}'`));
+}
+
+/** Each typed word begins a word of the place. */
+export function readAsTyped(words: string[]): Reading {
+  return {
+    indexed: all(worthIndexing(words).map(startingWith)),
+    full: all(words.map(startingWith)),
+    meant: words,
+    wordCount: words.length,
+  };
+}
+
+/**
+ * The same with exactly one typo, a missing or extra space included; null when no known word explains one.
+ * @param known Words of the gazetteer that share a stem with a typed word.
+ */
+export function readWithTypo(words: string[], known: string[]): Reading | null {
+  const corrections = words.flatMap((_, i) => correctionsAt(words, i, known));
+  if (corrections.length === 0) return null;
+
+  const termOf = ({ meant }: Correction): string => all(meant.map(startingWith));
+  const orCorrected = (word: string): string => {
+    const covering = corrections.filter(({ from, to }) => words.slice(from, to).includes(word));
+    return any([startingWith(word), ...covering.map(termOf)]);
+  };
+  const sentences = corrections.map(({ from, to, meant }) => words.toSpliced(from, to - from, ...meant));
+  return {
+    indexed: all(worthIndexing(words).map(orCorrected)),
+    full: any(sentences.map((sentence) => all(sentence.map(startingWith)))),
+    meant: [...new Set(sentences.flat())],
+    wordCount: words.length,
+  };
+}
+
+function correctionsAt(words: string[], at: number, known: string[]): Correction[] {
+  const [typed = '', next] = words.slice(at);
+  // A very short word is one typo away from too much, unless other words narrow it down.
+  if (!canBeMisspelt(typed) || typed.length < (words.length > 1 ? 2 : 4)) return [];
+
+  const respelt = known.filter((word) => word.length > 1 && isTypoOf(typed, word)).map((word) => [word]);
+  const split = known
+    .filter((word) => typed.startsWith(word) && Math.min(word.length, typed.length - word.length) >= MIN_SPLIT_LETTERS)
+    .map((word) => [word, typed.slice(word.length)]);
+  const corrections = [...respelt, ...split].map((meant) => ({ from: at, to: at + 1, meant }));
+
+  const isJoinable = next !== undefined && known.some((word) => word.startsWith(typed + next));
+  return isJoinable ? [...corrections, { from: at, to: at + 2, meant: [typed + next] }] : corrections;
+}
+
+/** One Latin letter or digit begins so many words that reading its index entries costs more than it saves. */
+function worthIndexing(words: string[]): string[] {
+  const telling = words.filter((word) => !/^[a-z0-9]$/.test(word));
+  return telling.length > 0 ? telling : words;
+}

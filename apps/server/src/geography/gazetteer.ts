@@ -1,0 +1,109 @@
+import type { Place } from '@errand/contract';
+import { greatCircleKm, type LatLng } from '@errand/domain';
+import { sql } from 'kysely';
+import type { Db } from '../db/database';
+import { nameKeyOf, positionOf } from './gazetteer-entry';
+import { allWholeWords, type Reading, readAsTyped, readWithTypo } from './gazetteer-query';
+import { stemsOf, wordsOf } from './gazetteer-words';
+
+export interface SearchOptions {
+  near?: LatLng;
+  limit: number;
+}
+
+export interface NearestPlace extends Place {
+  /** Where the place is, without a door number. */
+  locality: string;
+  distanceKm: number;
+}
+
+interface Match extends Place {
+  isExact: boolean;
+}
+
+const MAX_TEXT_LENGTH = 300;
+const MAX_WORDS = 24;
+/** Bounds the work for a word that half the city shares, such as "road". */
+const MAX_RANKED = 2000;
+const NEIGHBOURS_SEARCHED = 3000;
+
+/** The places that match the text, best first. */
+export async function searchPlaces(db: Db, text: string, options: SearchOptions): Promise<Place[]> {
+  const words = wordsOf(text.slice(0, MAX_TEXT_LENGTH)).slice(0, MAX_WORDS);
+  if (words.length === 0) return [];
+
+  const matches = await findMatches(db, readAsTyped(words), options);
+  if (matches.length < options.limit && !matches.some(({ isExact }) => isExact)) {
+    const corrected = readWithTypo(words, await wordsLike(db, words));
+    if (corrected) matches.push(...(await findMatches(db, corrected, options)));
+  }
+  const places = new Map(matches.map(({ address, placeId, lat, lng }) => [placeId, { address, placeId, lat, lng }]));
+  return [...places.values()].slice(0, options.limit);
+}
+
+/** The nearest place at any distance, or null when there are none. A demo place gives way to a real one beside it. */
+export async function nearestPlace(db: Db, point: LatLng): Promise<NearestPlace | null> {
+  const { rows } = await sql<Omit<NearestPlace, 'distanceKm'>>`
+    select address, place_id as "placeId", lat, lng, locality
+    from (
+      select *, position <-> ${positionOf(point)}::point as distance
+      from places where area_id is not null order by distance limit 8
+    ) as nearest
+    order by distance * case when approximate then 2 else 1 end + case when approximate then 0.003 else 0 end, place_id
+    limit 1`.execute(db);
+  const [place] = rows;
+  return place ? { ...place, distanceKm: greatCircleKm(point, place) } : null;
+}
+
+async function wordsLike(db: Db, words: string[]): Promise<string[]> {
+  const joined = words.slice(1).map((word, i) => words[i] + word);
+  const stems = [...new Set([...words, ...joined].flatMap(stemsOf))];
+  const known = await db.selectFrom('place_words').select('word').distinct().where('stem', 'in', stems).execute();
+  return known.map(({ word }) => word);
+}
+
+/**
+ * Ranks every match when there are few. When there are too many it ranks a sample of them, and adds those that the
+ * sample must not miss: the ones with exactly the typed name, and the ones around the person.
+ */
+async function findMatches(db: Db, reading: Reading, { near, limit }: SearchOptions): Promise<Match[]> {
+  const columns = sql`place_id, address, lat, lng, position, approximate, name_words, words`;
+  const full = sql`${reading.full}::tsquery`;
+  const distance = near ? sql`position <-> ${positionOf(near)}::point` : sql`0::float8`;
+  const isCrowded = sql`(select count(*) from sample) = ${sql.lit(MAX_RANKED)}`;
+  const isNameTyped = sql`length(ts_delete(name_words, ${reading.meant}::text[])) = 0`;
+  const neighbours = sql`
+    union all
+    select * from (
+      select ${columns} from places where area_id is not null order by ${distance} limit ${sql.lit(NEIGHBOURS_SEARCHED)}
+    ) as neighbours where ${isCrowded} and words @@ ${full}`;
+
+  // `materialized` hides the limit from the planner, which would otherwise scan the table hoping to fill it early.
+  const { rows } = await sql<Match>`
+    with matches as materialized (
+      select ${columns} from places
+      where words @@ ${reading.indexed}::tsquery and ts_match_vq(words, ${full}) and area_id is not null
+    ),
+    sample as (select * from matches limit ${sql.lit(MAX_RANKED)}),
+    candidates as (
+      select * from sample
+      union all
+      select ${columns} from places
+      where ${isCrowded} and name_key = ${nameKeyOf(reading.meant)} and area_id is not null
+      ${near ? neighbours : sql``}
+    )
+    select address, place_id as "placeId", lat, lng, ${isNameTyped} and not approximate as "isExact"
+    from (select distinct on (place_id collate "C") * from candidates) as found
+    order by
+      approximate,
+      ${isNameTyped} desc,
+      length(name_words) = ${reading.wordCount} and name_words @@ ${full} desc,
+      words @@ ${allWholeWords(reading.meant)}::tsquery desc,
+      name_words @@ ${full} desc,
+      ${distance},
+      length(address),
+      address collate "C",
+      place_id
+    limit ${limit}`.execute(db);
+  return rows;
+}
