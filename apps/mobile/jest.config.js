@@ -15,12 +15,32 @@ const untranspiled = [
   '@gorhom',
 ];
 
+// The router's helper renders under fake timers. A timer set then never fires, and clearing it later stalls Node's
+// real ones. Only `hrtime` is left to fake, because an empty list means everything.
+const keptReal = [
+  'Date',
+  'performance',
+  'nextTick',
+  'queueMicrotask',
+  'setTimeout',
+  'clearTimeout',
+  'setInterval',
+  'clearInterval',
+  'setImmediate',
+  'clearImmediate',
+  'requestAnimationFrame',
+  'cancelAnimationFrame',
+  'requestIdleCallback',
+  'cancelIdleCallback',
+];
+
 function project(platform) {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
     displayName: platform,
     testMatch: ['<rootDir>/test/*.test.tsx'],
+    fakeTimers: { doNotFake: keptReal },
     resolver: 'react-native-worklets/jest/resolver',
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
@@ -32,7 +52,8 @@ function project(platform) {
       '^@/(.*)$': '<rootDir>/src/$1',
       // The router's test helpers swap in this mock, which lacks what the bottom sheet needs.
       '^react-native-reanimated/mock$': '<rootDir>/test/support/realReanimated.js',
-      // Metro takes this from source, where its callbacks become worklets; Jest would take the compiled copy.
+      // Metro takes these from source, where their callbacks become worklets; Jest would take the compiled copies.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^react-native-gesture-handler/(ReanimatedSwipeable)$': 'react-native-gesture-handler/src/components/$1',
       // The preset resolves packages as a phone would, which gives the stub that ws ships for browsers.
       '^ws$': require.resolve('ws'),

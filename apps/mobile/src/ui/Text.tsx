@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps, View } from 'react-native';
 import { useTheme } from './theme';
 import { type ColorName, typeScale } from './tokens';
 
@@ -28,5 +28,19 @@ export function Text({ variant = 'body', color = 'text', bold, tabular, align, s
       ]}
       {...rest}
     />
+  );
+}
+
+/** A line with an optional quieter one under it, filling the rest of a row. */
+export function TitleAndDetail({ detail, ...title }: TextProps & { detail?: string }): ReactNode {
+  return (
+    <View style={{ flex: 1 }}>
+      <Text {...title} />
+      {detail ? (
+        <Text variant="secondary" color="muted">
+          {detail}
+        </Text>
+      ) : null}
+    </View>
   );
 }

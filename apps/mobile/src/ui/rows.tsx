@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, IconTile } from './Icon';
 import type { IconName } from './icons';
 import { Column, Row } from './layout';
-import { Text } from './Text';
+import { Text, TitleAndDetail } from './Text';
 import { Touchable } from './Touchable';
 import { size, space, type TintName } from './tokens';
 
@@ -69,14 +69,9 @@ type AmountRowProps = { label: string; amount: string; detail?: string; total?: 
 export function AmountRow({ label, amount, detail, total, credit }: AmountRowProps): ReactNode {
   return (
     <Row accessible role="group" aria-label={`${label}, ${amount}`} accessibilityHint={detail} align="baseline">
-      <Column grow gap="none">
-        <Text bold={total}>{label}</Text>
-        {detail ? (
-          <Text variant="secondary" color="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </Column>
+      <TitleAndDetail bold={total} detail={detail}>
+        {label}
+      </TitleAndDetail>
       <Text tabular role="none" variant={total ? 'section' : 'body'} color={credit ? 'accent' : 'text'} align="right">
         {amount}
       </Text>

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Column, Row } from './layout';
-import { Text } from './Text';
+import { Row } from './layout';
+import { Text, TitleAndDetail } from './Text';
 import { Touchable } from './Touchable';
 import { useTheme } from './theme';
 import { space } from './tokens';
@@ -31,14 +31,9 @@ function ToggleRow(props: ToggleProps & { role: 'checkbox' | 'switch'; mark: Rea
       style={[styles.row, { flexDirection: role === 'switch' ? 'row-reverse' : 'row' }, disabled && { opacity: 0.5 }]}
     >
       {mark}
-      <Column grow gap="none">
-        <Text bold={role === 'switch'}>{label}</Text>
-        {detail ? (
-          <Text variant="secondary" color="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </Column>
+      <TitleAndDetail bold={role === 'switch'} detail={detail}>
+        {label}
+      </TitleAndDetail>
     </Touchable>
   );
 }

@@ -1,6 +1,6 @@
 import { renderRouter } from 'expo-router/testing-library';
 
-/** The router's helper turns on fake timers, under which no real request would finish. */
+/** Renders routes on real timers, which requests to a real server need. */
 export function renderRoutes(routes, options) {
   const rendered = renderRouter(routes, options);
   jest.useRealTimers();
