@@ -29,6 +29,9 @@ create index places_position on places using gist (position);
 create table place_words (
   stem text collate "C",
   word text collate "C",
+  -- How many imported places have had the word. It only steers the choice of index terms.
+  uses integer not null,
   primary key (stem, word)
 );
+create index place_words_common on place_words (word) where uses > 5000;
 `;

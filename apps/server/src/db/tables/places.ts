@@ -16,5 +16,5 @@ export interface PlaceTables {
     name_words: string;
     words: string;
   };
-  place_words: { stem: string; word: string };
+  place_words: { stem: string; word: string; uses: number };
 }

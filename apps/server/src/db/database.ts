@@ -1,0 +1,26 @@
+import { Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import { migrate } from './migrate';
+import type { Tables } from './schema';
+
+/** The database, or a transaction on it. Inside a transaction, use only that: the embedded database has one connection. */
+export type Db = Kysely<Tables>;
+
+export type DatabaseLocation = { url: string } | { dataDir: string };
+
+async function openPool(location: DatabaseLocation): Promise<PostgresPool> {
+  return 'url' in location
+    ? (await import('./server-pool')).serverPool(location.url)
+    : (await import('./embedded-pool')).embeddedPool(location.dataDir);
+}
+
+/** Connects and brings the schema up to date. Close it with `destroy()`. */
+export async function openDatabase(location: DatabaseLocation): Promise<Db> {
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: await openPool(location) }) });
+  try {
+    await migrate(db);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return db;
+}

@@ -1,0 +1,14 @@
+import { areas } from './0001-areas';
+import { places } from './0002-places';
+import { accounts } from './0003-accounts';
+import { tasks } from './0004-tasks';
+import { money } from './0005-money';
+
+/** SQL for Postgres 15 and up, run in name order. A released migration is never edited: add another. */
+export const migrations: Record<string, string> = {
+  '0001-areas': areas,
+  '0002-places': places,
+  '0003-accounts': accounts,
+  '0004-tasks': tasks,
+  '0005-money': money,
+};

@@ -1,0 +1,7 @@
+import type { AccountTables } from './tables/accounts';
+import type { AreaTables } from './tables/areas';
+import type { MoneyTables } from './tables/money';
+import type { PlaceTables } from './tables/places';
+import type { TaskTables } from './tables/tasks';
+
+export interface Tables extends AreaTables, PlaceTables, AccountTables, TaskTables, MoneyTables {}

@@ -1,0 +1,52 @@
+import type { FeedItem } from '@errand/contract';
+import type { Role } from '@errand/domain';
+import type { Generated, JSONColumnType } from 'kysely';
+
+export interface AccountTables {
+  users: {
+    id: string;
+    auth_subject: string;
+    role: Role;
+    phone: string | null;
+    email: string | null;
+    created_at: Date;
+    deleted_at: Date | null;
+  };
+  customer_profiles: {
+    user_id: string;
+    name: string;
+    account_type: 'personal' | 'business';
+    business_name: string | null;
+  };
+  family_members: { id: string; owner_id: string; name: string; relation: string; phone: string };
+  partner_profiles: {
+    user_id: string;
+    name: string;
+    photo_id: string | null;
+    standing: 'approved' | 'suspended';
+    rating_sum: Generated<number>;
+    rating_count: Generated<number>;
+    is_online: Generated<boolean>;
+  };
+  partner_positions: { partner_id: string; lat: number; lng: number; seen_at: Date };
+  /** A token is good while its row is here. */
+  sessions: { id: string; user_id: string; expires_at: Date };
+  sign_in_codes: {
+    identifier_hash: string;
+    /** Null once used. */
+    code_hash: string | null;
+    expires_at: Date;
+    failures: Generated<number>;
+    last_failure_at: Date | null;
+  };
+  rate_limits: { key: string; count: number; resets_at: Date };
+  idempotency_keys: {
+    scope: string;
+    key: string;
+    request_hash: string;
+    outcome: JSONColumnType<object>;
+    created_at: Date;
+  };
+  feeds: { user_id: string; seq: Generated<number>; read_seq: Generated<number> };
+  feed_items: { user_id: string; seq: number; item: JSONColumnType<Omit<FeedItem, 'seq'>> };
+}

@@ -1,0 +1,29 @@
+import type { LatLng, Rates } from '@errand/domain';
+import type { Generated, JSONColumnType } from 'kysely';
+
+interface MultiPolygon {
+  type: 'MultiPolygon';
+  coordinates: number[][][][];
+}
+
+export interface AreaTables {
+  areas: {
+    id: Generated<string>;
+    name: string;
+    /** Raised by every change, so that each process knows when its cached boundary is old. */
+    revision: Generated<number>;
+    timezone: string;
+    currency: string;
+    open_minute: Generated<number>;
+    close_minute: Generated<number>;
+    rates: JSONColumnType<Rates>;
+    rates_confirmed: Generated<boolean>;
+    is_paused: Generated<boolean>;
+    exclusion_keywords: string[];
+    boundary: JSONColumnType<MultiPolygon>;
+    outline: JSONColumnType<MultiPolygon>;
+    centre: JSONColumnType<LatLng>;
+    size_km2: number;
+  };
+  flags: { name: string; is_on: boolean };
+}

@@ -1,0 +1,60 @@
+import type { PaymentView } from '@errand/contract';
+import type { Generated } from 'kysely';
+
+/** `provider` is the outside world; `held` is a task's money until it ends; `refunding` is owed to the customer. */
+export type LedgerAccount = 'provider' | 'held' | 'refunding' | 'partner' | 'platform';
+
+export type LedgerReason =
+  'capture' | 'refund_ordered' | 'refund_sent' | 'payout' | 'extra' | 'tip' | 'cancellation_fee' | 'platform_fee';
+
+export interface MoneyTables {
+  payments: {
+    id: string;
+    number: Generated<number>;
+    task_id: string;
+    kind: PaymentView['kind'];
+    status: PaymentView['status'];
+    amount_minor: number;
+    currency: string;
+    /** The id of a quote, an extra charge, the task (for a tip) or a capture (for a refund). */
+    pays_for: string;
+    /** Captured, and used for what it pays for. A capture that is not applied is refunded whole. */
+    is_applied: Generated<boolean>;
+    /** Refunds ordered against this capture, whether sent yet or not. */
+    refunded_minor: Generated<number>;
+    order_id: string | null;
+    provider_ref: string | null;
+    held_until: Date | null;
+    attempts: Generated<number>;
+    created_at: Date;
+    /** When the sweep must next ask the provider about it. */
+    due_at: Date | null;
+  };
+  /** One row is both sides of an entry, so no entry can be unbalanced. */
+  ledger_entries: {
+    id: Generated<number>;
+    task_id: string;
+    payment_id: string | null;
+    partner_id: string | null;
+    reason: LedgerReason;
+    from_account: LedgerAccount;
+    to_account: LedgerAccount;
+    amount_minor: number;
+    currency: string;
+    at: Date;
+  };
+  /** The local provider's own books. Only it reads them. */
+  local_orders: {
+    id: string;
+    idempotency_key: string;
+    receipt: string;
+    amount_minor: number;
+    currency: string;
+    /** How the order ends, at `decided_at`. */
+    outcome: 'captured' | 'failed';
+    is_confirmed: Generated<boolean>;
+    decided_at: Date;
+    refunded_minor: Generated<number>;
+  };
+  local_refunds: { id: string; order_id: string; amount_minor: number };
+}

@@ -1,0 +1,49 @@
+import type { FeedItem } from '@errand/contract';
+import { sql } from 'kysely';
+import type { Db } from '../db/database';
+import { type BusMessage, topics } from '../providers/bus';
+import type { Services, Tools } from '../runtime/services';
+
+type NewFeedItem = Omit<FeedItem, 'seq'>;
+
+/** One transaction, at one instant. */
+export interface Work extends Tools {
+  tx: Db;
+  now: Date;
+  /** Published after the commit, or never. */
+  hint(topic: string, message?: BusMessage): void;
+  addToFeed(userId: string, item: NewFeedItem): void;
+}
+
+/** Numbers come from the feed's own row, under its lock, since a global sequence would commit out of order. */
+async function appendToFeed(work: Work, userId: string, item: NewFeedItem): Promise<void> {
+  const { rows } = await sql<{ seq: number }>`
+    with feed as (update feeds set seq = seq + 1 where user_id = ${userId} returning user_id, seq)
+    insert into feed_items (user_id, seq, item) select user_id, seq, ${JSON.stringify(item)}::jsonb from feed
+    returning seq`.execute(work.tx);
+  work.hint(topics.feed(userId), { seq: rows[0]?.seq });
+}
+
+/** Locks are taken in one order everywhere: the task, then the partner, then feeds by id, which is why those come last. */
+export async function transact<Result>(services: Services, run: (work: Work) => Promise<Result>): Promise<Result> {
+  const { clock, random, log, settings, areas, positions } = services;
+  const hints = new Map<string, BusMessage | undefined>();
+  const feedItems: { userId: string; item: NewFeedItem }[] = [];
+
+  const result = await services.db.transaction().execute(async (tx) => {
+    const work: Work = {
+      ...{ clock, random, log, settings, areas, positions },
+      tx,
+      now: clock.now(),
+      hint: (topic, message) => void hints.set(topic, message),
+      addToFeed: (userId, item) => void feedItems.push({ userId, item }),
+    };
+    const outcome = await run(work);
+    feedItems.sort((a, b) => Number(a.userId > b.userId) - Number(a.userId < b.userId));
+    for (const { userId, item } of feedItems) await appendToFeed(work, userId, item);
+    return outcome;
+  });
+
+  for (const [topic, message] of hints) services.bus.publish(topic, message);
+  return result;
+}

@@ -1,0 +1,33 @@
+import { defaultAppConfig, Refusal } from '@errand/contract';
+import { HOUR_MS } from '@errand/domain';
+import { logAnalytics } from '../../events/analytics';
+import { type Limit, spendShared } from '../../transport/limits';
+import { type Route, route } from '../../transport/route';
+import { demoPosition } from './demo-position';
+
+const CRASHES_PER_ADDRESS: Limit = { name: 'crashes-per-address', count: 60, windowMs: HOUR_MS };
+
+export const platformRoutes: Route[] = [
+  route('getConfig', async ({ db, areas, codes, settings }) => {
+    const flags = await db.selectFrom('flags').selectAll().execute();
+    return {
+      flags: { ...defaultAppConfig.flags, ...Object.fromEntries(flags.map((flag) => [flag.name, flag.is_on])) },
+      signInMethods: codes.kinds,
+      defaultCountry: (await areas.list(db))[0]?.country ?? null,
+      supportContact: settings.supportContact,
+      tiles: settings.tiles,
+      demo: settings.demo,
+    };
+  }),
+
+  route('reportCrash', async (services, { input, ip }) => {
+    await spendShared(services, CRASHES_PER_ADDRESS, ip);
+    await logAnalytics(services.db, 'app_crashed', input, services.clock.now());
+    return {};
+  }),
+
+  route('getDemoPosition', async (services, { actor }) => {
+    if (!services.settings.demo) throw new Refusal('not_found');
+    return demoPosition(services, actor.userId);
+  }),
+];

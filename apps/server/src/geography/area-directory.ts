@@ -1,0 +1,89 @@
+import { Refusal } from '@errand/contract';
+import type { Hours, LatLng, Rates } from '@errand/domain';
+import { getCountryForTimezone } from 'countries-and-timezones';
+import type { Db } from '../db/database';
+import { type CompiledBoundary, compileBoundary } from './boundary';
+
+export interface Area extends CompiledBoundary {
+  id: string;
+  revision: number;
+  name: string;
+  timezone: string;
+  /** ISO 3166, told from the time zone. */
+  country: string | null;
+  currency: string;
+  hours: Hours;
+  rates: Rates;
+  isTakingBookings: boolean;
+  exclusionKeywords: string[];
+  centre: LatLng;
+  outline: number[][][][];
+}
+
+export interface AreaDirectory {
+  /** Smallest first. */
+  list(db: Db): Promise<Area[]>;
+  get(db: Db, areaId: string): Promise<Area>;
+  /** The smallest area that holds every stop. */
+  holding(db: Db, stops: readonly LatLng[]): Promise<Area>;
+}
+
+interface Options {
+  /** On a real service an area waits for its rates to be confirmed, since 49 rupees is not 49 euros. */
+  needsConfirmedRates: boolean;
+}
+
+/** Keeps each area's indexed boundary in memory, and asks the database only whether its revision has changed. */
+export function areaDirectory({ needsConfirmedRates }: Options): AreaDirectory {
+  const cache = new Map<string, Area>();
+
+  async function load(db: Db, areaId: string): Promise<Area> {
+    const row = await db.selectFrom('areas').selectAll().where('id', '=', areaId).executeTakeFirstOrThrow();
+    const area: Area = {
+      ...compileBoundary(row.boundary),
+      id: row.id,
+      revision: row.revision,
+      name: row.name,
+      timezone: row.timezone,
+      country: getCountryForTimezone(row.timezone)?.id ?? null,
+      currency: row.currency,
+      hours: { openMinute: row.open_minute, closeMinute: row.close_minute },
+      rates: row.rates,
+      isTakingBookings: !row.is_paused && (row.rates_confirmed || !needsConfirmedRates),
+      exclusionKeywords: row.exclusion_keywords,
+      centre: row.centre,
+      outline: row.outline.coordinates,
+    };
+    cache.set(area.id, area);
+    return area;
+  }
+
+  async function list(db: Db): Promise<Area[]> {
+    const areas: Area[] = [];
+    for (const { id, revision } of await db
+      .selectFrom('areas')
+      .select(['id', 'revision'])
+      .orderBy('size_km2')
+      .execute()) {
+      const cached = cache.get(id);
+      areas.push(cached?.revision === revision ? cached : await load(db, id));
+    }
+    return areas;
+  }
+
+  return {
+    list,
+    async get(db, areaId) {
+      const area = (await list(db)).find(({ id }) => id === areaId);
+      if (!area) throw new Refusal('not_found');
+      return area;
+    },
+    async holding(db, stops) {
+      const areas = await list(db);
+      const firstOutside = areas.map((area) => stops.findIndex((stop) => !area.contains(stop)));
+      const area = areas[firstOutside.indexOf(-1)];
+      if (!area) throw new Refusal('outside_area', { stopIndex: Math.max(0, ...firstOutside) });
+      return area;
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import type { Position } from '@errand/contract';
+import type { LatLng } from '@errand/domain';
+import { sql } from 'kysely';
+import type { Db } from '../db/database';
+import { type Bus, topics } from '../providers/bus';
+import type { Clock } from '../providers/clock';
+
+/** Partners' latest positions. They are relayed from memory and written in batches, outside the event log. */
+export interface PositionBook {
+  report(partnerId: string, point: LatLng): void;
+  /** Reports and writes at once, for a change that depends on it. */
+  reportNow(db: Db, partnerId: string, point: LatLng): Promise<void>;
+  latest(db: Db, partnerId: string): Promise<Position | null>;
+  flush(db: Db): Promise<void>;
+}
+
+async function write(db: Db, positions: [partnerId: string, Position][]): Promise<void> {
+  // In id order, so that two processes' batches cannot deadlock.
+  await sql`
+    insert into partner_positions (partner_id, lat, lng, seen_at)
+    select * from json_to_recordset(${JSON.stringify(positions.map(([id, position]) => ({ id, ...position })))}::json)
+      as reported (id uuid, lat float8, lng float8, at timestamptz)
+    order by id
+    on conflict (partner_id) do update set lat = excluded.lat, lng = excluded.lng, seen_at = excluded.seen_at
+      where partner_positions.seen_at <= excluded.seen_at`.execute(db);
+}
+
+export function positionBook(bus: Bus, clock: Clock): PositionBook {
+  const unwritten = new Map<string, Position>();
+
+  function report(partnerId: string, { lat, lng }: LatLng): Position {
+    const position = { lat, lng, at: clock.now().toISOString() };
+    unwritten.set(partnerId, position);
+    bus.publish(topics.position(partnerId), { position });
+    return position;
+  }
+
+  return {
+    report,
+    reportNow: (db, partnerId, point) => write(db, [[partnerId, report(partnerId, point)]]),
+
+    async latest(db, partnerId) {
+      const recent = unwritten.get(partnerId);
+      if (recent) return recent;
+      const row = await db
+        .selectFrom('partner_positions')
+        .selectAll()
+        .where('partner_id', '=', partnerId)
+        .executeTakeFirst();
+      return row ? { lat: row.lat, lng: row.lng, at: row.seen_at.toISOString() } : null;
+    },
+
+    async flush(db) {
+      const batch = [...unwritten];
+      if (batch.length === 0) return;
+      await write(db, batch);
+      for (const [partnerId, position] of batch) {
+        if (unwritten.get(partnerId) === position) unwritten.delete(partnerId);
+      }
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import { EventEmitter } from 'node:events';
+import type { Position } from '@errand/contract';
+
+export interface BusMessage {
+  seq?: number;
+  position?: Position;
+}
+
+/** Only a hint that something changed. A message may be lost, so listeners also look for themselves on a timer. */
+export interface Bus {
+  publish(topic: string, message?: BusMessage): void;
+  /** Returns the function that stops listening. */
+  listen(topic: string, listener: (message: BusMessage) => void): () => void;
+}
+
+export const topics = {
+  task: (taskId: string): string => `task:${taskId}`,
+  feed: (userId: string): string => `feed:${userId}`,
+  position: (partnerId: string): string => `position:${partnerId}`,
+  sessions: (userId: string): string => `sessions:${userId}`,
+  /** Some row has just become due. */
+  due: 'due',
+};
+
+export function inProcessBus(): Bus {
+  const emitter = new EventEmitter().setMaxListeners(0);
+  return {
+    publish: (topic, message = {}) => void emitter.emit(topic, message),
+    listen(topic, listener) {
+      emitter.on(topic, listener);
+      return () => void emitter.off(topic, listener);
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import type { AppConfig } from '@errand/contract';
+import type { Logger } from 'pino';
+import type { Db } from '../db/database';
+import type { AreaDirectory } from '../geography/area-directory';
+import type { PositionBook } from '../geography/position-book';
+import type { Bus } from '../providers/bus';
+import type { Clock } from '../providers/clock';
+import type { CodeSender } from '../providers/codes/code-sender';
+import type { LocalPaymentProvider } from '../providers/payment/local-provider';
+import type { Random } from '../providers/random';
+
+export interface Settings extends Pick<AppConfig, 'supportContact' | 'tiles' | 'demo'> {
+  /** Signs tokens, and keys the hashes of codes and identifiers. */
+  secret: string;
+  /** How many proxies stand in front, whose X-Forwarded-For is believed. */
+  proxyHops: number;
+  /** The built web app. */
+  webRoot: string | null;
+}
+
+/** What is safe to use inside a transaction. */
+export interface Tools {
+  clock: Clock;
+  random: Random;
+  log: Logger;
+  settings: Settings;
+  areas: AreaDirectory;
+  positions: PositionBook;
+}
+
+/** Everything a use case can reach. A transaction gets only the tools, so it cannot wait on a provider. */
+export interface Services extends Tools {
+  db: Db;
+  bus: Bus;
+  payments: LocalPaymentProvider;
+  codes: CodeSender;
+}

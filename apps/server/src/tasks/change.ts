@@ -1,0 +1,100 @@
+import { type FeedEvent, Refusal } from '@errand/contract';
+import { canMove, endedStatuses, isAmong, lifecycle, type Move } from '@errand/domain';
+import { zonedIso } from '@errand/domain/schedule';
+import type { Selectable } from 'kysely';
+import type { Tables } from '../db/schema';
+import { type AnalyticsName, logAnalytics } from '../events/analytics';
+import type { Work } from '../events/work';
+import { topics } from '../providers/bus';
+import type { Actor } from '../runtime/actor';
+import { authorise, loadTask, type TaskRecord } from './task-record';
+
+/** A locked task inside a transaction. Its own columns stay current; what hangs from it is as it was when locked. */
+export interface Change extends Work {
+  task: TaskRecord;
+  /** Null when the system acts. */
+  actor: Actor | null;
+}
+
+export type TaskPatch = Partial<Omit<Selectable<Tables['tasks']>, 'id' | 'number' | 'version' | 'status'>>;
+
+/** What can happen to a task besides a change of status. */
+type Happening =
+  | 'draft_saved'
+  | 'quoted'
+  | 'discarded'
+  | 'payment_changed'
+  | 'stop_reached'
+  | 'code_wrong'
+  | 'extra_requested'
+  | 'extra_approved'
+  | 'extra_declined'
+  | 'rated'
+  | 'anonymised';
+
+/** Locks a task, and checks that it is the actor's own. */
+export async function lockTask(work: Work, taskId: string, actor: Actor | null): Promise<Change> {
+  // Apart from the read: a statement that waited for a lock would see the other tables as they were before the wait.
+  await work.tx.selectFrom('tasks').select('id').where('id', '=', taskId).forNoKeyUpdate().execute();
+  const task = await loadTask(work.tx, taskId);
+  if (actor) authorise(task, actor);
+  return { ...work, task, actor };
+}
+
+async function write(change: Change, type: Move | Happening, columns: Partial<TaskRecord>): Promise<void> {
+  const { tx, task, now } = change;
+  const version = task.version + 1;
+  await tx
+    .with('changed', (db) =>
+      db
+        .updateTable('tasks')
+        .set({ ...columns, version })
+        .where('id', '=', task.id),
+    )
+    .insertInto('task_events')
+    .values({
+      task_id: task.id,
+      seq: version,
+      type,
+      is_move: type in lifecycle,
+      actor_id: change.actor?.userId,
+      at: now,
+    })
+    .execute();
+  Object.assign(task, columns, { version });
+  change.hint(topics.task(task.id), { seq: version });
+}
+
+/** Numbers an event on the task, which sends its new view to whoever is watching. */
+export function record(change: Change, happening: Happening, patch: TaskPatch = {}): Promise<void> {
+  return write(change, happening, patch);
+}
+
+export function assertCanMove({ task, actor }: Pick<Change, 'task' | 'actor'>, name: Move): void {
+  if (!canMove(task.status, name, actor?.role ?? 'system')) throw new Refusal('not_allowed_now');
+}
+
+/** The only way that a status changes. A move drops the task's timer unless the patch sets a new one. */
+export async function move(change: Change, name: Move, patch: TaskPatch = {}): Promise<void> {
+  assertCanMove(change, name);
+  const status = lifecycle[name].to;
+  await write(change, name, {
+    due_at: null,
+    ended_at: isAmong(status, endedStatuses) ? change.now : null,
+    ...patch,
+    status,
+  });
+}
+
+/** Puts an event in someone's feed. */
+export function tell({ task, now, addToFeed }: Change, userId: string | null, event: FeedEvent): void {
+  if (!userId) return;
+  const { id: taskId, category, currency } = task;
+  addToFeed(userId, { taskId, category, currency, at: zonedIso(now, task.timezone), event });
+}
+
+export function logMilestone({ tx, task, now }: Change, name: AnalyticsName): Promise<void> {
+  const { category, currency, area_id: areaId } = task;
+  const mode = task.scheduled_at ? 'scheduled' : 'asap';
+  return logAnalytics(tx, name, { category, mode, areaId, currency, totalMinor: task.quote.total }, now);
+}

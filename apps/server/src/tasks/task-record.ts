@@ -1,0 +1,92 @@
+import { Refusal } from '@errand/contract';
+import { latest, needsReview, type Price } from '@errand/domain';
+import { CompiledQuery, type Selectable } from 'kysely';
+import type { Db } from '../db/database';
+import type { Tables } from '../db/schema';
+import type { Actor } from '../runtime/actor';
+
+/** A row that came through JSON, where times are text. */
+type Nested<Table extends keyof Tables, Row = Selectable<Tables[Table]>> = {
+  [Column in keyof Row]: Row[Column] extends Date ? string : Date extends Row[Column] ? string | null : Row[Column];
+};
+
+export type PaymentRecord = Nested<'payments'>;
+export type ExtraRecord = Nested<'extra_charges'>;
+
+/** A task with everything that hangs from it. */
+export interface TaskRecord extends Selectable<Tables['tasks']> {
+  quote: Nested<'quotes'>;
+  stops: Nested<'stops'>[];
+  /** The present partner's only. */
+  extras: ExtraRecord[];
+  payments: PaymentRecord[];
+  moves: Pick<Nested<'task_events'>, 'type' | 'at'>[];
+  rating: Nested<'ratings'> | null;
+  customer: { name: string | null; phone: string | null };
+  partner: Nested<'partner_profiles'> | null;
+  earned_minor: number;
+}
+
+/** One statement, so one round trip and one consistent snapshot. It is plain text, since it is the commonest read. */
+const SELECT_TASK = `
+  select t.*,
+    (select row_to_json(q) from quotes q where q.task_id = t.id) as quote,
+    (select coalesce(json_agg(s order by s.seq), '[]') from stops s where s.task_id = t.id) as stops,
+    (select coalesce(json_agg(x order by x.seq), '[]') from extra_charges x
+      where x.task_id = t.id and x.assignment = t.assignment) as extras,
+    (select coalesce(json_agg(p order by p.number), '[]') from payments p where p.task_id = t.id) as payments,
+    (select coalesce(json_agg(json_build_object('type', e.type, 'at', e.at) order by e.seq), '[]')
+      from task_events e where e.task_id = t.id and e.is_move) as moves,
+    (select row_to_json(r) from ratings r where r.task_id = t.id) as rating,
+    (select json_build_object('name', c.name, 'phone', u.phone)
+      from users u left join customer_profiles c on c.user_id = u.id where u.id = t.customer_id) as customer,
+    (select row_to_json(p) from partner_profiles p where p.user_id = t.partner_id) as partner,
+    (select coalesce(sum(l.amount_minor), 0) from ledger_entries l
+      where l.task_id = t.id and l.to_account = 'partner') as earned_minor
+  from tasks t where t.id = $1`;
+
+export async function loadTask(db: Db, taskId: string): Promise<TaskRecord> {
+  const { rows } = await db.executeQuery<TaskRecord>(CompiledQuery.raw(SELECT_TASK, [taskId]));
+  if (!rows[0]) throw new Refusal('not_found');
+  return rows[0];
+}
+
+type Parties = Pick<TaskRecord, 'customer_id' | 'partner_id' | 'discarded_at'>;
+
+/** Someone else's task reads as missing, so that ids reveal nothing. */
+export function authorise(task: Parties, { role, userId }: Actor): void {
+  const isParty = role === 'staff' || userId === (role === 'customer' ? task.customer_id : task.partner_id);
+  if (!isParty || task.discarded_at) throw new Refusal('not_found');
+}
+
+export async function loadTaskFor(db: Db, actor: Actor, taskId: string): Promise<TaskRecord> {
+  const task = await loadTask(db, taskId);
+  authorise(task, actor);
+  return task;
+}
+
+export function priceOf({ quote }: TaskRecord): Price {
+  return {
+    baseFee: quote.base_fee,
+    distanceFee: quote.distance_fee,
+    timeFee: quote.time_fee,
+    platformFee: quote.platform_fee,
+    total: quote.total,
+  };
+}
+
+export function awaitsReview(task: Pick<TaskRecord, 'category' | 'is_approved'>): boolean {
+  return needsReview(task.category) && !task.is_approved;
+}
+
+export function isOpenOrder(payment: PaymentRecord): boolean {
+  return payment.kind !== 'refund' && (payment.status === 'created' || payment.status === 'authorized');
+}
+
+/** An open order keeps its quote alive for as long as it is held. */
+export function quoteValidUntil({ quote, payments }: TaskRecord): Date {
+  const holds = payments.flatMap((payment) =>
+    isOpenOrder(payment) && payment.pays_for === quote.id && payment.held_until ? [new Date(payment.held_until)] : [],
+  );
+  return latest(new Date(quote.valid_until), ...holds);
+}

@@ -1,0 +1,150 @@
+import type { PartnerCard, TaskView } from '@errand/contract';
+import {
+  addMs,
+  bookingPayoutMinor,
+  codeEntry,
+  FEEDBACK_WINDOW_MS,
+  heldStatuses,
+  isAmong,
+  type Move,
+  maxExtraMinor,
+  QUOTE_VALID_MS,
+  type Role,
+  searchDeadline,
+  sumMinor,
+} from '@errand/domain';
+import { zonedIso } from '@errand/domain/schedule';
+import type { Actor } from '../runtime/actor';
+import type { Services } from '../runtime/services';
+import { awaitsReview, loadTaskFor, priceOf, quoteValidUntil, type TaskRecord } from './task-record';
+
+function local(task: TaskRecord, instant: Date | string): string {
+  return zonedIso(new Date(instant), task.timezone);
+}
+
+function localOrNull(task: TaskRecord, instant: Date | string | null): string | null {
+  return instant === null ? null : local(task, instant);
+}
+
+export function partnerCard(partner: NonNullable<TaskRecord['partner']>): PartnerCard {
+  const { name, photo_id: photoId, rating_sum: sum, rating_count: ratingCount } = partner;
+  return { name, photoId, ratingCount, ratingAvg: ratingCount ? Math.round((sum / ratingCount) * 100) / 100 : null };
+}
+
+export function feedbackUntil(task: TaskRecord): Date | null {
+  return task.status === 'completed' && task.ended_at ? addMs(task.ended_at, FEEDBACK_WINDOW_MS) : null;
+}
+
+function customerPart(task: TaskRecord, role: Role): TaskView['forCustomer'] {
+  const { includedKm, includedMinutes } = task.quote.rates;
+  return {
+    quote: { ...priceOf(task), includedKm, includedMinutes, validUntil: local(task, quoteValidUntil(task)) },
+    needsReview: awaitsReview(task),
+    exclusionAcknowledged: task.exclusion_acknowledged,
+    companionTermsAccepted: task.companion_terms_accepted,
+    completionCode: role === 'customer' && task.status === 'on_task' ? task.completion_code : null,
+    payments: task.payments.map((payment) => ({
+      id: payment.id,
+      kind: payment.kind,
+      amountMinor: payment.amount_minor,
+      status: payment.status,
+      extraId: payment.kind === 'extra' ? payment.pays_for : null,
+      orderId: payment.order_id,
+      heldUntil: localOrNull(task, payment.held_until),
+      createdAt: local(task, payment.created_at),
+    })),
+    rating: task.rating && { stars: task.rating.stars, comment: task.rating.comment },
+    feedbackUntil: localOrNull(task, feedbackUntil(task)),
+  };
+}
+
+function partnerPart(task: TaskRecord, isHeld: boolean): TaskView['forPartner'] {
+  const entry = codeEntry({ failures: task.code_failures, lastFailureAt: task.code_failed_at });
+  const paidExtras = task.extras.filter((extra) => extra.is_paid).map((extra) => extra.amount_minor);
+  return {
+    customer: isHeld ? task.customer : null,
+    payoutMinor: isHeld ? sumMinor([bookingPayoutMinor(priceOf(task)), ...paidExtras]) : task.earned_minor,
+    setOffBy: localOrNull(task, task.set_off_by),
+    codeEntry: { ...entry, lockedUntil: localOrNull(task, entry.lockedUntil) },
+  };
+}
+
+type PrivateDetails = Pick<
+  TaskView,
+  'description' | 'familyMemberId' | 'forName' | 'onSiteContact' | 'photoIds' | 'stops'
+>;
+
+const WITHHELD: PrivateDetails = {
+  description: '',
+  familyMemberId: null,
+  forName: null,
+  onSiteContact: null,
+  photoIds: [],
+  stops: [],
+};
+
+function privateDetails(task: TaskRecord): PrivateDetails {
+  const { on_site_name: name, on_site_phone: phone } = task;
+  return {
+    description: task.description,
+    familyMemberId: task.family_member_id,
+    forName: task.for_name,
+    onSiteContact: name || phone ? { name, phone } : null,
+    photoIds: task.photo_ids,
+    stops: task.stops.map(({ address, place_id, lat, lng, note, arrived_at }) => ({
+      address,
+      placeId: place_id,
+      lat,
+      lng,
+      note,
+      arrivedAt: localOrNull(task, arrived_at),
+    })),
+  };
+}
+
+function shownSearchDeadline(task: TaskRecord): Date | null {
+  if (task.status !== 'draft') return task.status === 'booked' ? task.search_deadline : null;
+  return searchDeadline(task.scheduled_at, addMs(new Date(task.quote.valid_until), -QUOTE_VALID_MS));
+}
+
+/** The one place that decides what each role sees of a task. */
+export function viewTask(task: TaskRecord, role: Role): TaskView {
+  const isPartner = role === 'partner';
+  const isHeld = isAmong(task.status, heldStatuses);
+  return {
+    id: task.id,
+    version: task.version,
+    reference: String(task.number),
+    status: task.status,
+    category: task.category,
+    forWhom: task.for_whom,
+    ...(isPartner && !isHeld ? WITHHELD : privateDetails(task)),
+    areaId: task.area_id,
+    currency: task.currency,
+    locality: task.locality,
+    distanceKm: task.distance_km,
+    averageSpeedKmh: task.quote.rates.averageSpeedKmh,
+    estimatedMinutes: task.estimated_minutes,
+    scheduledAt: localOrNull(task, task.scheduled_at),
+    searchDeadline: localOrNull(task, shownSearchDeadline(task)),
+    timeline: task.moves.map(({ type, at }) => ({ move: type as Move, at: local(task, at) })),
+    ending: task.end_cause && { cause: task.end_cause, reason: isPartner ? null : task.end_reason },
+    partner: task.partner && partnerCard(task.partner),
+    extras: task.extras.map((extra) => ({
+      id: extra.id,
+      amountMinor: extra.amount_minor,
+      reason: extra.reason,
+      status: extra.status,
+      isPaid: extra.is_paid,
+      createdAt: local(task, extra.created_at),
+    })),
+    maxExtraMinor: maxExtraMinor(task.quote.total),
+    createdAt: local(task, task.created_at),
+    forCustomer: isPartner ? null : customerPart(task, role),
+    forPartner: isPartner ? partnerPart(task, isHeld) : null,
+  };
+}
+
+export async function readTaskView({ db }: Services, actor: Actor, taskId: string): Promise<TaskView> {
+  return viewTask(await loadTaskFor(db, actor, taskId), actor.role);
+}

@@ -1,0 +1,134 @@
+import { type ChannelName, CLOSE_UNAUTHENTICATED, ClientFrame, isRefusal, type ServerFrame } from '@errand/contract';
+import type { WebSocket } from 'ws';
+import type { Channels } from '../events/channel';
+import { Subscription } from '../events/subscription';
+import { topics } from '../providers/bus';
+import type { Actor } from '../runtime/actor';
+import type { Services } from '../runtime/services';
+import { type Authenticate, liveSessions } from './sessions';
+
+const HELLO_TIMEOUT_MS = 15_000;
+const MAX_SUBSCRIPTIONS = 200;
+const MAX_FRAMES_PER_BEAT = 1000;
+/** A reader this far behind is cut off, and resumes by number. */
+const MAX_UNSENT_BYTES = 1024 * 1024;
+const CLOSE_POLICY_VIOLATION = 1008;
+const CLOSE_TRY_AGAIN = 1013;
+
+export interface LiveContext {
+  services: Services;
+  channels: Channels;
+  authenticate: Authenticate;
+}
+
+function parseFrame(text: string): ClientFrame | undefined {
+  try {
+    return ClientFrame.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}
+
+/** One socket: who is on it, and what they follow. */
+export class Connection {
+  actor: Actor | null = null;
+  readonly subscriptions = new Map<ChannelName, Subscription>();
+  private framesThisBeat = 0;
+  private isAlive = true;
+  private hasGreeted = false;
+  private stopWatchingSession?: () => void;
+  private readonly helloTimer = setTimeout(() => this.socket.terminate(), HELLO_TIMEOUT_MS);
+
+  constructor(
+    private readonly context: LiveContext,
+    private readonly socket: WebSocket,
+  ) {
+    socket.on('message', (data) => this.receive(data.toString()));
+    socket.on('pong', () => {
+      this.isAlive = true;
+    });
+    socket.on('close', () => this.release());
+  }
+
+  /** Drops a link that has been silent since the last beat, as a dead mobile link never closes by itself. */
+  beat(): void {
+    if (this.isAlive) this.socket.ping();
+    else this.socket.terminate();
+    this.isAlive = false;
+    this.framesThisBeat = 0;
+  }
+
+  close(code: number, reason?: string): void {
+    this.release();
+    this.socket.close(code, reason);
+  }
+
+  private readonly send = (frame: ServerFrame): void => {
+    if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) this.socket.terminate();
+    else this.socket.send(JSON.stringify(frame));
+  };
+
+  private receive(text: string): void {
+    this.isAlive = true;
+    const frame = ++this.framesThisBeat > MAX_FRAMES_PER_BEAT ? undefined : parseFrame(text);
+    if (!frame) this.close(CLOSE_POLICY_VIOLATION, 'Malformed frame, or too many frames');
+    else if (this.actor) this.handle(this.actor, frame);
+    else if (frame.type === 'hello' && !this.hasGreeted) void this.greet(frame.token);
+    else this.close(CLOSE_POLICY_VIOLATION, 'Send hello, and wait for welcome');
+  }
+
+  private async greet(token: string): Promise<void> {
+    const { services, authenticate } = this.context;
+    this.hasGreeted = true;
+    try {
+      const actor = await authenticate(token);
+      if (this.socket.readyState !== this.socket.OPEN) return;
+      clearTimeout(this.helloTimer);
+      this.actor = actor;
+      this.stopWatchingSession = services.bus.listen(
+        topics.sessions(actor.userId),
+        () => void this.recheckSession(actor),
+      );
+      this.send({ type: 'welcome', nowMs: services.clock.now().getTime() });
+    } catch (error) {
+      this.close(isRefusal(error) ? CLOSE_UNAUTHENTICATED : CLOSE_TRY_AGAIN);
+    }
+  }
+
+  private async recheckSession({ sessionId }: Actor): Promise<void> {
+    const live = await liveSessions(this.context.services, [sessionId]).catch(() => null);
+    if (!live?.has(sessionId)) this.close(live ? CLOSE_UNAUTHENTICATED : CLOSE_TRY_AGAIN);
+  }
+
+  private handle(actor: Actor, frame: ClientFrame): void {
+    if (frame.type === 'ping') this.send({ type: 'pong' });
+    if (frame.type === 'subscribe') this.subscribe(actor, frame.channel, frame.after);
+    if (frame.type === 'unsubscribe') this.unsubscribe(frame.channel);
+    if (frame.type === 'position' && actor.role === 'partner')
+      this.context.services.positions.report(actor.userId, frame);
+  }
+
+  private subscribe(actor: Actor, name: ChannelName, after: number | undefined): void {
+    this.unsubscribe(name);
+    if (this.subscriptions.size >= MAX_SUBSCRIPTIONS) {
+      this.send({ type: 'closed', channel: name, code: 'rate_limited' });
+      return;
+    }
+    const subscriber = { actor, send: this.send, onClosed: this.unsubscribe };
+    const subscription = new Subscription(this.context.services, this.context.channels, subscriber, name, after);
+    this.subscriptions.set(name, subscription);
+    void subscription.catchUpTo();
+  }
+
+  private readonly unsubscribe = (name: ChannelName): void => {
+    this.subscriptions.get(name)?.stop();
+    this.subscriptions.delete(name);
+  };
+
+  private release(): void {
+    clearTimeout(this.helloTimer);
+    this.actor = null;
+    this.stopWatchingSession?.();
+    for (const name of this.subscriptions.keys()) this.unsubscribe(name);
+  }
+}

@@ -1,0 +1,60 @@
+import { type ErrorCode, isRefusal, Refusal, type RefusalDetails } from '@errand/contract';
+import { transact, type Work } from '../events/work';
+import type { Services } from '../runtime/services';
+
+export interface Attempt {
+  /** Keys are each caller's own. */
+  scope: string;
+  key: string;
+  requestHash: string;
+}
+
+type Stored<Outcome> = { done: Outcome } | { refused: ErrorCode; details: RefusalDetails };
+
+class KeyTaken extends Error {}
+
+async function store(work: Work, attempt: Attempt, stored: Stored<unknown>): Promise<void> {
+  const { scope, key, requestHash } = attempt;
+  const { numInsertedOrUpdatedRows } = await work.tx
+    .insertInto('idempotency_keys')
+    .values({ scope, key, request_hash: requestHash, outcome: JSON.stringify(stored), created_at: work.now })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  if (!numInsertedOrUpdatedRows) throw new KeyTaken();
+}
+
+async function recall<Outcome>({ db }: Services, attempt: Attempt): Promise<Stored<Outcome> | undefined> {
+  const first = await db
+    .selectFrom('idempotency_keys')
+    .select(['request_hash', 'outcome'])
+    .where('scope', '=', attempt.scope)
+    .where('key', '=', attempt.key)
+    .executeTakeFirst();
+  if (first && first.request_hash !== attempt.requestHash) throw new Refusal('idempotency_key_reused');
+  return first?.outcome as Stored<Outcome> | undefined;
+}
+
+/**
+ * Runs a transaction at most once per key, and gives every retry the first outcome. The key is written last, in the
+ * same transaction: a first try pays for one statement, and a retry runs, collides or is refused, and rolls back.
+ *
+ * A Refusal that is thrown undoes the work. One that is returned keeps it, as when a wrong code must be counted.
+ */
+export async function runOnce<Outcome>(
+  services: Services,
+  attempt: Attempt,
+  run: (work: Work) => Promise<Outcome | Refusal>,
+): Promise<Outcome> {
+  const stored = await transact(services, async (work): Promise<Stored<Outcome>> => {
+    const outcome = await run(work);
+    const result = isRefusal(outcome) ? { refused: outcome.code, details: outcome.details } : { done: outcome };
+    await store(work, attempt, result);
+    return result;
+  }).catch(async (error: unknown) => {
+    const first = error instanceof KeyTaken || isRefusal(error) ? await recall<Outcome>(services, attempt) : undefined;
+    if (!first) throw error;
+    return first;
+  });
+  if ('refused' in stored) throw new Refusal(stored.refused, stored.details);
+  return stored.done;
+}

@@ -1,0 +1,58 @@
+import { CLOSE_UNAUTHENTICATED, LIVE_PATH } from '@errand/contract';
+import websocket from '@fastify/websocket';
+import type { FastifyInstance } from 'fastify';
+import { recheckSubscriptions } from '../events/subscription';
+import { type Repeater, repeat } from '../runtime/repeater';
+import { Connection, type LiveContext } from './connection';
+import { liveSessions } from './sessions';
+
+const MAX_FRAME_BYTES = 4096;
+const BEAT_MS = 30_000;
+const RECHECK_MS = 10_000;
+
+/** Serves the socket. The repeater it returns rechecks every token and channel, in case the bus lost a hint. */
+export async function serveLive(app: FastifyInstance, context: LiveContext): Promise<Repeater> {
+  const { services } = context;
+  const connections = new Set<Connection>();
+
+  await app.register(websocket, {
+    options: { maxPayload: MAX_FRAME_BYTES },
+    // A polite close would wait half a minute for each dead link. Clients resume by number.
+    async preClose() {
+      for (const socket of app.websocketServer.clients) socket.terminate();
+    },
+  });
+  app.get(LIVE_PATH, { websocket: true }, (socket) => {
+    const connection = new Connection(context, socket);
+    connections.add(connection);
+    socket.on('close', () => connections.delete(connection));
+  });
+
+  async function recheck(): Promise<void> {
+    const signedIn = [...connections].flatMap((connection) =>
+      connection.actor ? [{ connection, sessionId: connection.actor.sessionId }] : [],
+    );
+    if (signedIn.length === 0) return;
+    const live = await liveSessions(
+      services,
+      signedIn.map(({ sessionId }) => sessionId),
+    );
+    for (const { connection, sessionId } of signedIn) {
+      if (!live.has(sessionId)) connection.close(CLOSE_UNAUTHENTICATED);
+    }
+    await recheckSubscriptions(
+      services,
+      signedIn.flatMap(({ connection }) => [...connection.subscriptions.values()]),
+    );
+  }
+
+  const rechecking = repeat(recheck, RECHECK_MS, services.log);
+  const beating = setInterval(() => {
+    for (const connection of connections) connection.beat();
+  }, BEAT_MS);
+  app.addHook('onClose', () => {
+    clearInterval(beating);
+    return rechecking.stop();
+  });
+  return rechecking;
+}

@@ -1,0 +1,100 @@
+import {
+  type EndpointKind,
+  type EndpointName,
+  type Endpoints,
+  type OutputOf,
+  type ParsedInputOf,
+  Refusal,
+  type TaskView,
+} from '@errand/contract';
+import type { Work } from '../events/work';
+import type { Actor } from '../runtime/actor';
+import { keyedHash } from '../runtime/keyed-hash';
+import type { Services } from '../runtime/services';
+import { type Change, lockTask } from '../tasks/change';
+import { readTaskView } from '../tasks/task-view';
+import { runOnce } from './idempotency';
+
+/** A request that has passed its endpoint's access rule and schema. */
+export interface Call<Name extends EndpointName> {
+  input: ParsedInputOf<Name>;
+  actor: Endpoints[Name]['access'] extends 'anyone' ? null : Actor;
+  ip: string;
+}
+
+interface AnyCall {
+  input: unknown;
+  actor: Actor | null;
+  ip: string;
+  idempotencyKey: string | undefined;
+}
+
+export interface Route {
+  name: EndpointName;
+  handle(services: Services, call: AnyCall): Promise<unknown>;
+}
+
+type NameOf<Kind extends EndpointKind> = {
+  [Name in EndpointName]: Endpoints[Name]['kind'] extends Kind ? Name : never;
+}[EndpointName];
+
+/** Serves a query or an action. */
+export function route<Name extends NameOf<'query' | 'action'>>(
+  name: Name,
+  handle: (services: Services, call: Call<Name>) => Promise<OutputOf<Name>>,
+): Route {
+  return { name, handle: (services, call) => handle(services, call as Call<Name>) };
+}
+
+interface Command<Name extends EndpointName, Outcome> {
+  /** The transaction. Its outcome is stored for retries, so it holds ids and nothing personal. */
+  run(work: Work, call: Call<Name>): Promise<Outcome | Refusal>;
+  /** After the commit, and again for each retry, under the caller's rights at that time. Providers are called here. */
+  reply(services: Services, call: Call<Name>, outcome: Outcome): Promise<OutputOf<Name>>;
+}
+
+export function command<Name extends NameOf<'command'>, Outcome>(name: Name, steps: Command<Name, Outcome>): Route {
+  return {
+    name,
+    async handle(services, anyCall) {
+      const { actor, input, idempotencyKey: key = '' } = anyCall;
+      if (key.length < 8 || key.length > 100) throw new Refusal('idempotency_key_missing');
+      const call = anyCall as Call<Name>;
+      const attempt = {
+        scope: actor?.userId ?? '',
+        key,
+        requestHash: keyedHash(services, name, JSON.stringify(input)),
+      };
+      return steps.reply(services, call, await runOnce(services, attempt, (work) => steps.run(work, call)));
+    },
+  };
+}
+
+export async function replyNothing(): Promise<Record<string, never>> {
+  return {};
+}
+
+interface TaskCall {
+  actor: Actor;
+  input: { taskId: string };
+}
+
+export function replyTask(services: Services, { actor, input }: TaskCall): Promise<TaskView> {
+  return readTaskView(services, actor, input.taskId);
+}
+
+type TaskCommandName = {
+  [Name in NameOf<'command'>]: OutputOf<Name> extends TaskView ? Name : never;
+}[NameOf<'command'>];
+
+/** The usual command: lock the caller's task, change it, and reply with their view of it. */
+export function taskCommand<Name extends TaskCommandName>(
+  name: Name,
+  apply: (change: Change, input: ParsedInputOf<Name>) => Promise<unknown>,
+): Route {
+  return command<TaskCommandName, unknown>(name, {
+    run: async (work, { actor, input }) =>
+      apply(await lockTask(work, input.taskId, actor), input as ParsedInputOf<Name>),
+    reply: replyTask,
+  });
+}

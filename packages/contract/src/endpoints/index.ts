@@ -1,0 +1,43 @@
+import type { z } from 'zod';
+import { accountEndpoints } from './accounts';
+import { areaEndpoints } from './areas';
+import { bookingEndpoints } from './booking';
+import { dispatchEndpoints } from './dispatch';
+import { earningsEndpoints } from './earnings';
+import { feedEndpoints } from './feed';
+import { fulfilmentEndpoints } from './fulfilment';
+import { paymentEndpoints } from './payments';
+import { platformEndpoints } from './platform';
+import { reviewEndpoints } from './review';
+
+export * from './accounts';
+export * from './areas';
+export * from './booking';
+export * from './dispatch';
+export * from './earnings';
+export * from './feed';
+export * from './fulfilment';
+export * from './payments';
+export * from './platform';
+export * from './review';
+
+export const endpoints = {
+  ...platformEndpoints,
+  ...accountEndpoints,
+  ...areaEndpoints,
+  ...bookingEndpoints,
+  ...paymentEndpoints,
+  ...dispatchEndpoints,
+  ...fulfilmentEndpoints,
+  ...earningsEndpoints,
+  ...feedEndpoints,
+  ...reviewEndpoints,
+};
+
+export type Endpoints = typeof endpoints;
+export type EndpointName = keyof Endpoints;
+/** What a caller passes. */
+export type InputOf<Name extends EndpointName> = z.input<Endpoints[Name]['input']>;
+/** What a handler gets: checked, trimmed and with defaults filled in. */
+export type ParsedInputOf<Name extends EndpointName> = z.output<Endpoints[Name]['input']>;
+export type OutputOf<Name extends EndpointName> = z.output<Endpoints[Name]['output']>;

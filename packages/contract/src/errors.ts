@@ -1,0 +1,92 @@
+import { z } from 'zod';
+
+/** Every way a request is refused, with its HTTP status. The words for each are in the message catalogue. */
+export const errorStatus = {
+  invalid_request: 400,
+  idempotency_key_missing: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  not_found: 404,
+  too_large: 413,
+  idempotency_key_reused: 422,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+  /** Never sent by the server: the client could not reach it. */
+  offline: 503,
+
+  identifier_invalid: 422,
+  phone_invalid: 422,
+  sign_in_method_unavailable: 422,
+  sign_in_code_wrong: 422,
+  sign_in_locked: 429,
+  code_not_sent: 503,
+  identifier_taken: 409,
+  identifier_already_set: 409,
+  profile_required: 409,
+  family_limit_reached: 409,
+  account_has_open_task: 409,
+  account_has_open_refund: 409,
+
+  outside_area: 422,
+  area_not_taking_bookings: 409,
+  closed_now: 422,
+  slot_too_soon: 422,
+  slot_too_far: 422,
+  slot_outside_hours: 422,
+  companion_terms_required: 422,
+  family_member_missing: 422,
+  photo_missing: 422,
+  draft_limit_reached: 409,
+  review_required: 409,
+  price_changed: 409,
+  payment_provider_unavailable: 503,
+
+  not_allowed_now: 409,
+  task_changed: 409,
+  cancellation_fee_changed: 409,
+  offer_gone: 409,
+  partner_busy: 409,
+  partner_not_approved: 403,
+  completion_code_wrong: 422,
+  completion_code_locked: 423,
+  completion_code_needs_staff: 423,
+  extra_pending: 409,
+  extra_limit_reached: 409,
+  amount_too_high: 422,
+  feedback_closed: 409,
+  already_rated: 409,
+  already_tipped: 409,
+
+  /** An operator's command cannot go ahead; `reason` says why. */
+  command_refused: 422,
+} as const;
+
+export type ErrorCode = keyof typeof errorStatus;
+
+export const RefusalDetails = z.record(z.string(), z.union([z.string(), z.number()]));
+export type RefusalDetails = z.infer<typeof RefusalDetails>;
+
+/** The body of every refusal, sent as `application/problem+json`. */
+export const Problem = z.object({
+  status: z.int(),
+  code: z.enum(Object.keys(errorStatus) as [ErrorCode, ...ErrorCode[]]),
+  title: z.string(),
+  details: RefusalDetails,
+});
+export type Problem = z.infer<typeof Problem>;
+
+/** Thrown by the server's use cases, and thrown again by the client on the other side. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    readonly details: RefusalDetails = {},
+  ) {
+    super(code);
+    this.name = 'Refusal';
+  }
+}
+
+export function isRefusal(error: unknown, ...codes: ErrorCode[]): error is Refusal {
+  return error instanceof Refusal && (codes.length === 0 || codes.includes(error.code));
+}

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+export const Id = z.uuid().toLowerCase();
+
+/** ISO 8601. In tasks, offers and slots the offset is the service area's, so the digits are the area's local time. */
+export const Instant = z.iso.datetime({ offset: true });
+
+const MAX_AMOUNT_MINOR = 2_000_000_000;
+export const AmountMinor = z.int().min(0).max(MAX_AMOUNT_MINOR);
+export const Currency = z.string().length(3);
+
+export const Latitude = z.number().min(-90).max(90);
+export const Longitude = z.number().min(-180).max(180);
+export const Point = z.object({ lat: Latitude, lng: Longitude });
+
+/** Postgres can store neither NUL nor half of a surrogate pair. */
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+export function text(min: number, max: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(min)
+    .max(max)
+    .refine((value) => !UNSTORABLE.test(value));
+}
+
+export function digits(count: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .regex(new RegExp(`^\\d{${count}}$`));
+}
+
+/** A number in a path or query, where it travels as text. */
+export function numeric(schema: z.ZodNumber): z.ZodPipe<z.ZodCoercedNumber<number>, z.ZodNumber> {
+  return z.coerce.number<number>().pipe(schema);
+}
+
+export const PersonName = text(1, 80);
+/** As typed. The server reads it and stores E.164. */
+export const TypedPhone = text(4, 32);
+export const Country = z.string().regex(/^[A-Z]{2}$/);
+/** The number of an event within its channel. */
+export const Seq = z.int().min(0).max(2_000_000_000);
+
+export const Nothing = z.object({});

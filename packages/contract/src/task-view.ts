@@ -1,0 +1,146 @@
+import { cancelCauses, categories, extraStatuses, moves, taskStatuses } from '@errand/domain';
+import { z } from 'zod';
+import { PartnerCard } from './endpoints/accounts';
+import { AmountMinor, Currency, Id, Instant, Point, Seq } from './fields';
+
+export const StopView = Point.extend({
+  address: z.string(),
+  placeId: z.string().nullable(),
+  note: z.string(),
+  arrivedAt: Instant.nullable(),
+});
+export type StopView = z.infer<typeof StopView>;
+
+/** In minor units. */
+export const QuoteView = z.object({
+  baseFee: AmountMinor,
+  distanceFee: AmountMinor,
+  timeFee: AmountMinor,
+  platformFee: AmountMinor,
+  total: AmountMinor,
+  includedKm: z.number(),
+  includedMinutes: z.int(),
+  validUntil: Instant,
+});
+export type QuoteView = z.infer<typeof QuoteView>;
+
+export const paymentKinds = ['booking', 'extra', 'tip', 'refund'] as const;
+export const paymentStatuses = ['created', 'authorized', 'captured', 'failed', 'refunded'] as const;
+
+export const PaymentView = z.object({
+  id: Id,
+  kind: z.enum(paymentKinds),
+  amountMinor: AmountMinor,
+  /** `authorized`: confirmed by the customer, with the provider's answer pending. A refund goes from `created` to `refunded`. */
+  status: z.enum(paymentStatuses),
+  extraId: Id.nullable(),
+  /** The provider's order, for its confirmation screen. */
+  orderId: z.string().nullable(),
+  /** Captured after this, the money is sent back. */
+  heldUntil: Instant.nullable(),
+  createdAt: Instant,
+});
+export type PaymentView = z.infer<typeof PaymentView>;
+
+export const ExtraView = z.object({
+  id: Id,
+  amountMinor: AmountMinor,
+  reason: z.string(),
+  status: z.enum(extraStatuses),
+  isPaid: z.boolean(),
+  createdAt: Instant,
+});
+export type ExtraView = z.infer<typeof ExtraView>;
+
+const Contact = z.object({ name: z.string().nullable(), phone: z.string().nullable() });
+
+/**
+ * One task as one person may see it. Replies and socket events carry the same view; keep the higher `version`.
+ * Once a partner no longer holds the task, their view has no description, stops, contacts or photos.
+ */
+export const TaskView = z.object({
+  id: Id,
+  version: Seq,
+  /** Short enough to read out to support. */
+  reference: z.string(),
+  status: z.enum(taskStatuses),
+  category: z.enum(categories),
+  description: z.string(),
+  forWhom: z.enum(['self', 'family', 'business']),
+  familyMemberId: Id.nullable(),
+  /** The family member's or the business's name. */
+  forName: z.string().nullable(),
+  onSiteContact: Contact.nullable(),
+  photoIds: z.array(Id),
+  areaId: Id,
+  currency: Currency,
+  locality: z.string(),
+  stops: z.array(StopView),
+  distanceKm: z.number(),
+  averageSpeedKmh: z.number(),
+  estimatedMinutes: z.int(),
+  /** Null means as soon as possible. */
+  scheduledAt: Instant.nullable(),
+  /** When the search for a partner gives up. For a draft, as if it were booked when it was quoted. */
+  searchDeadline: Instant.nullable(),
+  /** The status changes so far, oldest first. */
+  timeline: z.array(z.object({ move: z.enum(moves), at: Instant })),
+  /** Why it was cancelled or rejected. `reason` is in the words of whoever did it. */
+  ending: z.object({ cause: z.enum(cancelCauses), reason: z.string().nullable() }).nullable(),
+  partner: PartnerCard.nullable(),
+  extras: z.array(ExtraView),
+  maxExtraMinor: z.int(),
+  createdAt: Instant,
+
+  /** Null in the partner's view. */
+  forCustomer: z
+    .object({
+      quote: QuoteView,
+      /** Whether staff must approve it before it can be paid. */
+      needsReview: z.boolean(),
+      exclusionAcknowledged: z.boolean(),
+      companionTermsAccepted: z.boolean(),
+      /** Shown from `on_task`, to the customer alone. */
+      completionCode: z.string().nullable(),
+      payments: z.array(PaymentView),
+      rating: z.object({ stars: z.int(), comment: z.string().nullable() }).nullable(),
+      /** Until when it can be rated and tipped. */
+      feedbackUntil: Instant.nullable(),
+    })
+    .nullable(),
+
+  /** Null in the customer's view. */
+  forPartner: z
+    .object({
+      customer: Contact.nullable(),
+      /** While held: the booking's payout and paid extras. Once ended: what it earned, with any tip. */
+      payoutMinor: AmountMinor,
+      setOffBy: Instant.nullable(),
+      codeEntry: z.object({ triesLeft: z.int(), lockedUntil: Instant.nullable(), needsStaff: z.boolean() }),
+    })
+    .nullable(),
+});
+export type TaskView = z.infer<typeof TaskView>;
+
+export const TaskSummary = TaskView.pick({
+  id: true,
+  status: true,
+  category: true,
+  description: true,
+  locality: true,
+  currency: true,
+  scheduledAt: true,
+  createdAt: true,
+}).extend({
+  /** The quote's total for a customer, and the booking's payout for a partner. */
+  amountMinor: AmountMinor,
+  partnerName: z.string().nullable(),
+  /** A "something else" request that staff approved, and that now waits for payment. */
+  isApproved: z.boolean(),
+});
+export type TaskSummary = z.infer<typeof TaskSummary>;
+
+export const Position = Point.extend({ at: Instant });
+export type Position = z.infer<typeof Position>;
+
+export const TaskRef = z.object({ taskId: Id });

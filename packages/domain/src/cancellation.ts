@@ -1,0 +1,20 @@
+import type { TaskStatus } from './lifecycle';
+import { addMs, MINUTE_MS } from './time';
+
+const LATE_PARTNER_GRACE_MS = 15 * MINUTE_MS;
+
+export const cancelCauses = ['customer', 'no_partner', 'staff', 'not_reviewed'] as const;
+export type CancelCause = (typeof cancelCauses)[number];
+
+interface Cancellable {
+  status: TaskStatus;
+  baseFeeMinor: number;
+  setOffBy: Date | null;
+}
+
+/** What a customer who cancels `now` leaves to the partner. Everything else they paid goes back. */
+export function cancellationFeeMinor({ status, baseFeeMinor, setOffBy }: Cancellable, now: Date): number {
+  if (status === 'booked') return 0;
+  const isPartnerLate = status === 'assigned' && setOffBy !== null && now >= addMs(setOffBy, LATE_PARTNER_GRACE_MS);
+  return isPartnerLate ? 0 : baseFeeMinor;
+}

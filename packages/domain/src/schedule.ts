@@ -1,0 +1,79 @@
+import { DateTime, IANAZone } from 'luxon';
+import { type Hours, isWithinHours } from './hours';
+import { addMs, DAY_MS, HOUR_MS, MINUTE_MS } from './time';
+
+export interface Opening {
+  hours: Hours;
+  timezone: string;
+}
+
+const MIN_LEAD_MS = HOUR_MS;
+const MAX_LEAD_MS = 7 * DAY_MS;
+const SLOT_MINUTES = 30;
+/** Every zone's offset is a multiple of this, and changes only on such a mark. */
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+
+const MAX_CACHED_OFFSETS = 50_000;
+const offsets = new Map<string, number>();
+
+/** Cached, because a look-up through Intl costs more than all the rest of a task's view. */
+function offsetMinutes(instant: Date, timezone: string): number {
+  const key = `${timezone} ${Math.floor(instant.getTime() / QUARTER_HOUR_MS)}`;
+  let offset = offsets.get(key);
+  if (offset === undefined) {
+    if (offsets.size >= MAX_CACHED_OFFSETS) offsets.clear();
+    offset = IANAZone.create(timezone).offset(instant.getTime());
+    offsets.set(key, offset);
+  }
+  return offset;
+}
+
+/** ISO 8601 with the zone's offset, so that a phone can show the area's time without knowing the zone. */
+export function zonedIso(instant: Date, timezone: string): string {
+  const offset = offsetMinutes(instant, timezone);
+  const wallClock = addMs(instant, offset * MINUTE_MS).toISOString();
+  const offsetText = new Date(Math.abs(offset) * MINUTE_MS).toISOString().slice(11, 16);
+  return `${wallClock.slice(0, -1)}${offset < 0 ? '-' : '+'}${offsetText}`;
+}
+
+function minuteOfDay(instant: Date, timezone: string): number {
+  const wallClock = addMs(instant, offsetMinutes(instant, timezone) * MINUTE_MS);
+  return wallClock.getUTCHours() * 60 + wallClock.getUTCMinutes();
+}
+
+export function startOfDay(instant: Date, timezone: string): Date {
+  return DateTime.fromJSDate(instant, { zone: timezone }).startOf('day').toJSDate();
+}
+
+/** Reads ISO 8601. A time with no offset is taken in the given zone. */
+export function parseInstant(text: string, timezone: string): Date | null {
+  const parsed = DateTime.fromISO(text.trim().replace(' ', 'T'), { zone: timezone });
+  return parsed.isValid ? parsed.toJSDate() : null;
+}
+
+export function isOpenAt({ hours, timezone }: Opening, instant: Date): boolean {
+  return isWithinHours(hours, minuteOfDay(instant, timezone));
+}
+
+export type TimingProblem = 'closed_now' | 'slot_too_soon' | 'slot_too_far' | 'slot_outside_hours';
+
+/** Why a task cannot start at `scheduledAt` (null for as soon as possible), or null when it can. */
+export function timingProblem(opening: Opening, scheduledAt: Date | null, now: Date): TimingProblem | null {
+  if (!scheduledAt) return isOpenAt(opening, now) ? null : 'closed_now';
+  const leadMs = scheduledAt.getTime() - now.getTime();
+  if (leadMs < MIN_LEAD_MS) return 'slot_too_soon';
+  if (leadMs > MAX_LEAD_MS) return 'slot_too_far';
+  return isOpenAt(opening, scheduledAt) ? null : 'slot_outside_hours';
+}
+
+/** Walks real instants, so a time that the clocks skip is never offered. */
+export function bookableSlots(opening: Opening, now: Date): Date[] {
+  const slots: Date[] = [];
+  const firstMs = Math.ceil(now.getTime() / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
+  for (let ms = firstMs; ms <= now.getTime() + MAX_LEAD_MS; ms += QUARTER_HOUR_MS) {
+    const slot = new Date(ms);
+    if (minuteOfDay(slot, opening.timezone) % SLOT_MINUTES === 0 && !timingProblem(opening, slot, now))
+      slots.push(slot);
+  }
+  return slots;
+}

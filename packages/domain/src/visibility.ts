@@ -1,0 +1,27 @@
+import { endedStatuses, heldStatuses, isAmong, type TaskStatus, underWayStatuses, unpaidStatuses } from './lifecycle';
+import { addMs, HOUR_MS } from './time';
+
+export const taskLists = ['upcoming', 'active', 'past'] as const;
+export type TaskList = (typeof taskLists)[number];
+
+/** A scheduled task wakes this long before its slot: it turns Active, and its partner's position shows. */
+export const WAKE_BEFORE_SLOT_MS = HOUR_MS;
+
+interface Timed {
+  status: TaskStatus;
+  scheduledAt: Date | null;
+}
+
+function wakesAt({ status, scheduledAt }: Timed): Date {
+  return scheduledAt && !isAmong(status, underWayStatuses) ? addMs(scheduledAt, -WAKE_BEFORE_SLOT_MS) : new Date(0);
+}
+
+export function listOf(task: Timed, now: Date): TaskList {
+  if (isAmong(task.status, endedStatuses)) return 'past';
+  return isAmong(task.status, unpaidStatuses) || now < wakesAt(task) ? 'upcoming' : 'active';
+}
+
+/** From when the customer may see the partner's position, or null while nobody holds the task. */
+export function positionSharedFrom(task: Timed): Date | null {
+  return isAmong(task.status, heldStatuses) ? wakesAt(task) : null;
+}

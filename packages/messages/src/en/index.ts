@@ -1,0 +1,13 @@
+import { category, common, field, mail, status } from './common';
+import { errors } from './errors';
+import { ui } from './ui';
+
+export const en = {
+  category,
+  common,
+  errors,
+  field,
+  mail,
+  status,
+  ui,
+} as const;

@@ -1,0 +1,39 @@
+import { isRefusal } from '@errand/contract';
+import type { z } from 'zod';
+import { formatMoney } from './format';
+import { t } from './translate';
+
+/** Words for anything that a request can throw. */
+export function describeError(error: unknown): string {
+  if (!isRefusal(error)) return t('errors.internal');
+  const { amountMinor, currency } = error.details;
+  const amount = typeof amountMinor === 'number' ? formatMoney(amountMinor, String(currency)) : undefined;
+  const key: string = `errors.${error.code}`;
+  return t(key, { defaultValue: t('errors.internal'), replace: { ...error.details, amount } });
+}
+
+/** Words for a field that fails its schema. Forms and the server both pass it to zod as the error map. */
+export function describeIssue(issue: z.core.$ZodRawIssue): string {
+  switch (issue.code) {
+    case 'too_small': {
+      const min = Number(issue.minimum);
+      if (issue.origin === 'string') return issue.input === '' ? t('field.required') : t('field.tooShort', { min });
+      return t(issue.origin === 'array' ? 'field.tooFew' : 'field.tooSmall', { min });
+    }
+    case 'too_big': {
+      const max = Number(issue.maximum);
+      if (issue.origin === 'string') return t('field.tooLong', { max });
+      return t(issue.origin === 'array' ? 'field.tooMany' : 'field.tooBig', { max });
+    }
+    case 'invalid_type':
+      return issue.input == null ? t('field.required') : t('field.wrongType', { expected: issue.expected });
+    case 'invalid_value':
+      return t('field.notAnOption', { options: issue.values.join(', ') });
+    case 'not_multiple_of':
+      return t('field.notMultiple', { step: issue.divisor });
+    case 'custom':
+      return t(issue.params?.rule === 'required' ? 'field.required' : 'field.invalid');
+    default:
+      return t('field.invalid');
+  }
+}
