@@ -29,9 +29,9 @@ export function allWholeWords(words: string[]): string {
 }
 
 /** Each typed word begins a word of the place. */
-export function readAsTyped(words: string[]): Reading {
+export function readAsTyped(words: string[], common: string[]): Reading {
   return {
-    indexed: all(worthIndexing(words).map(startingWith)),
+    indexed: all(worthIndexing(words, common).map(startingWith)),
     full: all(words.map(startingWith)),
     meant: words,
     wordCount: words.length,
@@ -42,7 +42,7 @@ export function readAsTyped(words: string[]): Reading {
  * The same with exactly one typo, a missing or extra space included; null when no known word explains one.
  * @param known Words of the gazetteer that share a stem with a typed word.
  */
-export function readWithTypo(words: string[], known: string[]): Reading | null {
+export function readWithTypo(words: string[], common: string[], known: string[]): Reading | null {
   const corrections = words.flatMap((_, i) => correctionsAt(words, i, known));
   if (corrections.length === 0) return null;
 
@@ -53,7 +53,7 @@ export function readWithTypo(words: string[], known: string[]): Reading | null {
   };
   const sentences = corrections.map(({ from, to, meant }) => words.toSpliced(from, to - from, ...meant));
   return {
-    indexed: all(worthIndexing(words).map(orCorrected)),
+    indexed: all(worthIndexing(words, common).map(orCorrected)),
     full: any(sentences.map((sentence) => all(sentence.map(startingWith)))),
     meant: [...new Set(sentences.flat())],
     wordCount: words.length,
@@ -75,8 +75,13 @@ function correctionsAt(words: string[], at: number, known: string[]): Correction
   return isJoinable ? [...corrections, { from: at, to: at + 2, meant: [typed + next] }] : corrections;
 }
 
-/** One Latin letter or digit begins so many words that reading its index entries costs more than it saves. */
-function worthIndexing(words: string[]): string[] {
-  const telling = words.filter((word) => !/^[a-z0-9]$/.test(word));
-  return telling.length > 0 ? telling : words;
+/**
+ * Reading the index for a word that begins a common one, or for a single letter or digit, costs more than checking
+ * it on the places that the other words find.
+ */
+function worthIndexing(words: string[], common: string[]): string[] {
+  const longer = words.filter((word) => !/^[a-z0-9]$/.test(word));
+  const rare = longer.filter((word) => !common.some((commonWord) => commonWord.startsWith(word)));
+  if (rare.some(canBeMisspelt)) return rare;
+  return longer.length > 0 ? longer : words;
 }

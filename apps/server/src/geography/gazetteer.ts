@@ -24,24 +24,28 @@ interface Match extends Place {
 const MAX_TEXT_LENGTH = 300;
 const MAX_WORDS = 24;
 /** Bounds the work for a word that half the city shares, such as "road". */
-const MAX_RANKED = 2000;
-const NEIGHBOURS_SEARCHED = 3000;
+const MAX_RANKED = 1000;
+const NEIGHBOURS_SEARCHED = 5000;
+const NEIGHBOURS_RANKED = 200;
+/** About 500 metres. An approximate place may be this much farther away than it says. */
+const APPROXIMATE_ERROR_DEGREES = 0.005;
 
 /** The places that match the text, best first. */
 export async function searchPlaces(db: Db, text: string, options: SearchOptions): Promise<Place[]> {
   const words = wordsOf(text.slice(0, MAX_TEXT_LENGTH)).slice(0, MAX_WORDS);
   if (words.length === 0) return [];
 
-  const matches = await findMatches(db, readAsTyped(words), options);
+  const common = words.length > 1 ? await commonWords(db) : [];
+  const matches = await findMatches(db, readAsTyped(words, common), options);
   if (matches.length < options.limit && !matches.some(({ isExact }) => isExact)) {
-    const corrected = readWithTypo(words, await wordsLike(db, words));
+    const corrected = readWithTypo(words, common, await wordsLike(db, words));
     if (corrected) matches.push(...(await findMatches(db, corrected, options)));
   }
   const places = new Map(matches.map(({ address, placeId, lat, lng }) => [placeId, { address, placeId, lat, lng }]));
   return [...places.values()].slice(0, options.limit);
 }
 
-/** The nearest place at any distance, or null when there are none. A demo place gives way to a real one beside it. */
+/** The nearest place at any distance, or null when there are none. */
 export async function nearestPlace(db: Db, point: LatLng): Promise<NearestPlace | null> {
   const { rows } = await sql<Omit<NearestPlace, 'distanceKm'>>`
     select address, place_id as "placeId", lat, lng, locality
@@ -49,16 +53,27 @@ export async function nearestPlace(db: Db, point: LatLng): Promise<NearestPlace 
       select *, position <-> ${positionOf(point)}::point as distance
       from places where area_id is not null order by distance limit 8
     ) as nearest
-    order by distance * case when approximate then 2 else 1 end + case when approximate then 0.003 else 0 end, place_id
+    order by distance + case when approximate then ${sql.lit(APPROXIMATE_ERROR_DEGREES)} else 0 end, place_id
     limit 1`.execute(db);
   const [place] = rows;
   return place ? { ...place, distanceKm: greatCircleKm(point, place) } : null;
 }
 
+async function commonWords(db: Db): Promise<string[]> {
+  // The number is written out so that the partial index `place_words_common` applies.
+  const { rows } = await sql<{ word: string }>`select distinct word from place_words where uses > 5000`.execute(db);
+  return rows.map(({ word }) => word);
+}
+
 async function wordsLike(db: Db, words: string[]): Promise<string[]> {
   const joined = words.slice(1).map((word, i) => words[i] + word);
   const stems = [...new Set([...words, ...joined].flatMap(stemsOf))];
-  const known = await db.selectFrom('place_words').select('word').distinct().where('stem', 'in', stems).execute();
+  const known = await db
+    .selectFrom('place_words')
+    .select('word')
+    .distinct()
+    .where(sql<boolean>`stem = any(${stems})`)
+    .execute();
   return known.map(({ word }) => word);
 }
 
@@ -74,9 +89,9 @@ async function findMatches(db: Db, reading: Reading, { near, limit }: SearchOpti
   const isNameTyped = sql`length(ts_delete(name_words, ${reading.meant}::text[])) = 0`;
   const neighbours = sql`
     union all
-    select * from (
+    (select * from (
       select ${columns} from places where area_id is not null order by ${distance} limit ${sql.lit(NEIGHBOURS_SEARCHED)}
-    ) as neighbours where ${isCrowded} and words @@ ${full}`;
+    ) as neighbours where ${isCrowded} and words @@ ${full} limit ${sql.lit(NEIGHBOURS_RANKED)})`;
 
   // `materialized` hides the limit from the planner, which would otherwise scan the table hoping to fill it early.
   const { rows } = await sql<Match>`
@@ -93,7 +108,7 @@ async function findMatches(db: Db, reading: Reading, { near, limit }: SearchOpti
       ${near ? neighbours : sql``}
     )
     select address, place_id as "placeId", lat, lng, ${isNameTyped} and not approximate as "isExact"
-    from (select distinct on (place_id collate "C") * from candidates) as found
+    from (select distinct on (place_id) * from candidates) as found
     order by
       approximate,
       ${isNameTyped} desc,

@@ -5,7 +5,7 @@ import type { ImportFile } from './import-file';
 import { mapColumns } from './place-columns';
 import { readPlaces } from './read-places';
 import { checkSorted, type RejectedRow, sortPlaces, type UsablePlace } from './sort-places';
-import { type ReportProgress, type StoredPlaces, storePlaces } from './store-places';
+import { type PlaceChanges, type ReportProgress, storePlaces } from './store-places';
 
 export interface PlacesImportOptions {
   /** Names for a CSV file's columns, in order. */
@@ -24,7 +24,7 @@ export interface PlacesPreview {
   rejected: RejectedRow[];
 }
 
-export type PlacesReport = PlacesPreview & StoredPlaces;
+export type PlacesReport = PlacesPreview & PlaceChanges;
 
 const SAMPLE_SIZE = 20;
 

@@ -22,7 +22,6 @@ export interface PlaceColumns {
   id: Reader;
   address: Reader;
   locality: Reader;
-  /** The file calls its ids `placeId`, so each one stands for one place of an area. */
   hasPlaceIds: boolean;
   names: string[];
 }

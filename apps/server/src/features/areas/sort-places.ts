@@ -45,7 +45,7 @@ export function sortPlaces(rows: PlaceRow[], columns: PlaceColumns, areaAt: Area
 
     const fault =
       row.fault ?? numberFault('latitude', row.lat, point.lat) ?? numberFault('longitude', row.lng, point.lng);
-    const textFault = lengthFault(address, sourceId);
+    const textFault = lengthFault(address, columns.locality(row.cells), sourceId);
     if (fault) reject(fault);
     else if (looksProjected(point)) reject(`${show(point)} looks like metres, not degrees`, 'projected_coordinates');
     else if (!area && areaAt(mirrored(point))) reject('Latitude and longitude look swapped', 'swapped_coordinates');
@@ -55,7 +55,7 @@ export function sortPlaces(rows: PlaceRow[], columns: PlaceColumns, areaAt: Area
     else if (textFault) reject(textFault);
     else if (!area) sorted.outside.push(point);
     else {
-      const locality = columns.locality(row.cells).slice(0, MAX_ADDRESS_LENGTH) || withoutNumbers(address) || area.name;
+      const locality = columns.locality(row.cells) || withoutNumbers(address) || area.name;
       sorted.usable.push({ ...point, areaId: area.id, sourceId, address, locality });
     }
   }
@@ -111,8 +111,9 @@ function numberFault(label: string, text: string, degrees: number): string | und
   return text.trim() ? `The ${label} "${listSome([text])}" is not a number of degrees` : `The ${label} is missing`;
 }
 
-function lengthFault(address: string, sourceId: string): string | undefined {
-  if (address.length > MAX_ADDRESS_LENGTH) return `Its address is longer than ${MAX_ADDRESS_LENGTH} characters`;
+function lengthFault(address: string, locality: string, sourceId: string): string | undefined {
+  if (Math.max(address.length, locality.length) > MAX_ADDRESS_LENGTH)
+    return `Its address is longer than ${MAX_ADDRESS_LENGTH} characters`;
   if (sourceId.length > MAX_ID_LENGTH) return `Its id is longer than ${MAX_ID_LENGTH} characters`;
   return undefined;
 }

@@ -1,26 +1,20 @@
-import { createHash } from 'node:crypto';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../db/database';
+import type { Tables } from '../../db/schema';
 import { positionOf, searchTermsOf } from '../../geography/gazetteer-entry';
 import { canBeMisspelt, stemsOf } from '../../geography/gazetteer-words';
 import type { AreaLocator } from './area-locator';
+import { earlierVersionTest, fingerprintOf, type PlaceSource, type StoredPlace } from './place-identity';
 import type { UsablePlace } from './sort-places';
 
-export interface PlaceSource {
-  /** The file's name, without its folder. */
-  name: string;
-  hasPlaceIds: boolean;
-  approximate: boolean;
-}
-
-export interface StoredPlaces {
-  /** Places that were not there before. */
+export interface PlaceChanges {
+  /** Places that were not stored in this form before. */
   added: number;
-  /** Earlier versions of moved or renamed places, now gone. */
+  /** Earlier versions of changed places, now gone. */
   replaced: number;
 }
 
-export type ReportProgress = (done: number, total: number) => void;
+export type ReportProgress = (stored: number, total: number) => void;
 
 const BATCH_SIZE = 5000;
 
@@ -30,120 +24,91 @@ export async function storePlaces(
   places: UsablePlace[],
   source: PlaceSource,
   onProgress?: ReportProgress,
-): Promise<StoredPlaces> {
-  const distinct = [...new Map(places.map((place) => [fingerprintOf(place), place]))].map(([fingerprint, place]) => ({
-    ...place,
-    fingerprint,
-  }));
+): Promise<PlaceChanges> {
+  const toInsert = new Map(places.map((place) => [fingerprintOf(place), place]));
+  const isEarlierVersion = earlierVersionTest(places, source);
+  let replaced = 0;
 
-  await sql`
-    create temporary table incoming
-      (fingerprint text, "areaId" uuid, "sourceId" text, address text, lat float8, lng float8, locality text)
-  `.execute(tx);
-  for (const batch of batchesOf(distinct)) {
-    await sql`
-      insert into incoming select * from json_populate_recordset(null::incoming, ${JSON.stringify(batch)}::text::json)
-    `.execute(tx);
+  for await (const page of storedPlaces(tx)) {
+    const outdatedIds: string[] = [];
+    for (const stored of page) {
+      const twin = toInsert.get(stored.fingerprint);
+      if (twin && isUpToDate(stored, twin, source)) toInsert.delete(stored.fingerprint);
+      else if (twin || isEarlierVersion(stored)) outdatedIds.push(stored.placeId);
+    }
+    if (outdatedIds.length > 0) await sql`delete from places where place_id = any(${outdatedIds})`.execute(tx);
+    replaced += outdatedIds.length;
   }
-  await sql`analyze incoming`.execute(tx);
 
-  const replaced = await removeEarlierVersions(tx, source);
-  const known = await refreshKnown(tx, source);
-  await sql`drop table incoming`.execute(tx);
-
-  const fresh = distinct.filter(({ fingerprint }) => !known.has(fingerprint));
-  await insertPlaces(tx, fresh, source, onProgress);
-  return { added: fresh.length, replaced };
+  if (toInsert.size > 0) await insertPlaces(tx, [...toInsert], source, onProgress);
+  return { added: toInsert.size, replaced };
 }
 
-/** Two rows are one place when they have the same address within about a metre. */
-function fingerprintOf({ address, lat, lng }: UsablePlace): string {
-  const identity = `${address.toLowerCase()}|${lat.toFixed(5)}|${lng.toFixed(5)}`;
-  return createHash('sha256').update(identity).digest('hex').slice(0, 20);
-}
-
-/**
- * Ids repeat within files and between them, so an id alone identifies nothing unless the file calls it `placeId`.
- * A moved place keeps its id and address. A renamed one keeps its id and position, and its file's name too,
- * which tells it from a translation of the same list.
- */
-async function removeEarlierVersions(tx: Db, source: PlaceSource): Promise<number> {
-  const moved = sql`i."sourceId" <> '' and p.source_id = i."sourceId" and p.address = i.address and p.area_id = i."areaId"`;
-  const renamed = sql`p.source = ${source.name} and p.source_id = i."sourceId" and p.lat = i.lat and p.lng = i.lng`;
-  const sameId = sql`p.source_id = i."sourceId" and p.has_place_id and (p.approximate or p.area_id = i."areaId")`;
-
-  let removed = 0;
-  for (const isEarlierVersion of source.hasPlaceIds ? [sameId, renamed] : [moved, renamed]) {
-    const { numAffectedRows } = await sql`
-      delete from places p
-      where exists (select from incoming i where ${isEarlierVersion})
-        and not exists (select from incoming i where i.fingerprint = p.fingerprint)`.execute(tx);
-    removed += Number(numAffectedRows ?? 0);
-  }
-  return removed;
-}
-
-/** Brings the places that are already stored up to date, and returns their fingerprints. */
-async function refreshKnown(tx: Db, { approximate }: PlaceSource): Promise<Set<string>> {
-  await sql`
-    update places p set address = i.address, locality = i.locality, approximate = ${approximate}
-    from incoming i
-    where i.fingerprint = p.fingerprint
-      and (p.address, p.locality, p.approximate) <> (i.address, i.locality, ${approximate})`.execute(tx);
-  const { rows } = await sql<{ fingerprint: string }>`
-    select fingerprint from places join incoming using (fingerprint)`.execute(tx);
-  return new Set(rows.map(({ fingerprint }) => fingerprint));
+function isUpToDate(stored: StoredPlace, place: UsablePlace, { approximate }: PlaceSource): boolean {
+  return stored.address === place.address && stored.locality === place.locality && stored.approximate === approximate;
 }
 
 async function insertPlaces(
   tx: Db,
-  places: (UsablePlace & { fingerprint: string })[],
+  places: [fingerprint: string, place: UsablePlace][],
   source: PlaceSource,
   onProgress?: ReportProgress,
 ): Promise<void> {
-  const usedIds = new Set<string>();
-  const vocabulary = new Set<string>();
-  let done = 0;
+  const wordUses = new Map<string, number>();
+  let stored = 0;
   for (const batch of batchesOf(places)) {
-    const records = batch.map((place) => {
+    const takenIds = await findTakenIds(
+      tx,
+      batch.map(([, { sourceId }]) => sourceId),
+    );
+    const records = batch.map(([fingerprint, place]) => {
+      // A place keeps the id that its file gave it, unless another place has that id already.
+      const placeId = place.sourceId && !takenIds.has(place.sourceId) ? place.sourceId : `place-${fingerprint}`;
+      takenIds.add(placeId);
       const { nameKey, nameWords, words } = searchTermsOf(place.address);
-      for (const word of words) vocabulary.add(word);
-      const wantedId = usedIds.has(place.sourceId) ? '' : place.sourceId;
-      usedIds.add(place.sourceId);
-      const terms = { nameKey, nameWords: nameWords.join(' '), words: words.join(' ') };
-      return { ...place, ...terms, wantedId, position: positionOf(place) };
+      for (const word of words) wordUses.set(word, (wordUses.get(word) ?? 0) + 1);
+      return {
+        place_id: placeId,
+        area_id: place.areaId,
+        address: place.address,
+        locality: place.locality,
+        lat: place.lat,
+        lng: place.lng,
+        approximate: source.approximate,
+        fingerprint,
+        source: source.name,
+        source_id: place.sourceId,
+        has_place_id: source.hasPlaceIds && place.sourceId !== '',
+        position: positionOf(place),
+        name_key: nameKey,
+        name_words: nameWords.join(' '),
+        words: words.join(' '),
+      };
     });
-    // A place keeps the id that its file gave it, unless another place has that id already.
-    await sql`
-      insert into places (place_id, fingerprint, area_id, source, source_id, has_place_id, approximate,
-        address, locality, lat, lng, position, name_key, name_words, words)
-      select
-        case when "wantedId" = '' or (select true from places where place_id = "wantedId")
-          then 'place-' || fingerprint else "wantedId" end,
-        fingerprint, "areaId", ${source.name}, "sourceId", ${source.hasPlaceIds} and "sourceId" <> '', ${source.approximate},
-        address, locality, lat, lng, position, "nameKey", "nameWords", words
-      from json_to_recordset(${JSON.stringify(records)}::text::json) as r("wantedId" text, fingerprint text,
-        "areaId" uuid, "sourceId" text, address text, locality text, lat float8, lng float8, position point,
-        "nameKey" text, "nameWords" tsvector, words tsvector)`.execute(tx);
-    done += batch.length;
-    onProgress?.(done, places.length);
+    await sql`insert into places select * from ${rowsOf('places', records)}`.execute(tx);
+    stored += batch.length;
+    onProgress?.(stored, places.length);
   }
-  await addToVocabulary(tx, [...vocabulary]);
+  await addToVocabulary(tx, wordUses);
 
-  // The embedded database has no background process to do either of these.
-  if (done > 0) {
-    await sql`select gin_clean_pending_list('places_words')`.execute(tx);
-    await sql`analyze places, place_words`.execute(tx);
-  }
+  // Searches are slow until these have run, and the embedded database has no background process to run them.
+  await sql`select gin_clean_pending_list('places_words')`.execute(tx);
+  await sql`analyze places, place_words`.execute(tx);
 }
 
-async function addToVocabulary(tx: Db, words: string[]): Promise<void> {
-  const entries = words.filter(canBeMisspelt).flatMap((word) => stemsOf(word).map((stem) => ({ stem, word })));
+async function findTakenIds(tx: Db, ids: string[]): Promise<Set<string>> {
+  const rows = await tx.selectFrom('places').select('place_id').where(sql<boolean>`place_id = any(${ids})`).execute();
+  return new Set(rows.map((row) => row.place_id));
+}
+
+async function addToVocabulary(tx: Db, wordUses: Map<string, number>): Promise<void> {
+  const entries = [...wordUses]
+    .filter(([word]) => canBeMisspelt(word))
+    .flatMap(([word, uses]) => stemsOf(word).map((stem) => ({ stem, word, uses })));
   for (const batch of batchesOf(entries)) {
     await sql`
-      insert into place_words (stem, word)
-      select * from json_to_recordset(${JSON.stringify(batch)}::text::json) as r(stem text, word text)
-      on conflict do nothing`.execute(tx);
+      insert into place_words select * from ${rowsOf('place_words', batch)}
+      on conflict (stem, word) do update set uses = place_words.uses + excluded.uses`.execute(tx);
   }
 }
 
@@ -152,29 +117,40 @@ async function addToVocabulary(tx: Db, words: string[]): Promise<void> {
  * so that a boundary imported by mistake loses nothing.
  */
 export async function refilePlaces(tx: Db, areaAt: AreaLocator): Promise<void> {
-  let after = '';
-  for (;;) {
-    const places = await tx
+  for await (const page of storedPlaces(tx)) {
+    const movesByArea = new Map<string | null, string[]>();
+    for (const place of page) {
+      const areaId = areaAt(place)?.id ?? null;
+      if (areaId === place.areaId) continue;
+      const ids = movesByArea.get(areaId) ?? [];
+      ids.push(place.placeId);
+      movesByArea.set(areaId, ids);
+    }
+    for (const [areaId, ids] of movesByArea) {
+      await sql`update places set area_id = ${areaId} where place_id = any(${ids})`.execute(tx);
+    }
+  }
+}
+
+async function* storedPlaces(tx: Db): AsyncGenerator<StoredPlace[]> {
+  let after: string | undefined = '';
+  while (after !== undefined) {
+    const page: StoredPlace[] = await tx
       .selectFrom('places')
-      .select(['place_id', 'area_id', 'lat', 'lng'])
+      .select(['place_id as placeId', 'area_id as areaId', 'source_id as sourceId', 'has_place_id as hasPlaceId'])
+      .select(['address', 'locality', 'lat', 'lng', 'approximate', 'fingerprint', 'source'])
       .where('place_id', '>', after)
       .orderBy('place_id')
       .limit(BATCH_SIZE)
       .execute();
-    const last = places.at(-1);
-    if (!last) return;
-    after = last.place_id;
-
-    const moves = places.flatMap((place) => {
-      const areaId = areaAt(place)?.id ?? null;
-      return areaId === place.area_id ? [] : [{ placeId: place.place_id, areaId }];
-    });
-    if (moves.length === 0) continue;
-    await sql`
-      update places set area_id = "areaId"
-      from json_to_recordset(${JSON.stringify(moves)}::text::json) as r("placeId" text, "areaId" uuid)
-      where place_id = "placeId"`.execute(tx);
+    after = page[BATCH_SIZE - 1]?.placeId;
+    yield page;
   }
+}
+
+/** Thousands of rows as one parameter, which costs far less than a parameter for each value. */
+function rowsOf<Table extends keyof Tables>(table: Table, rows: Tables[Table][]): RawBuilder<unknown> {
+  return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)}::text::json)`;
 }
 
 function* batchesOf<T>(items: T[]): Generator<T[]> {
