@@ -21,6 +21,9 @@ interface Match extends Place {
   isExact: boolean;
 }
 
+/** As many results as a person will look through. */
+export const SEARCH_RESULTS = 10;
+
 const MAX_TEXT_LENGTH = 300;
 const MAX_WORDS = 24;
 /** Bounds the work for a word that half the city shares, such as "road". */
