@@ -8,9 +8,9 @@ export function addMs(instant: Date, ms: number): Date {
 }
 
 export function latest(first: Date, ...others: Date[]): Date {
-  return others.reduce((a, b) => (b > a ? b : a), first);
+  return new Date(Math.max(...[first, ...others].map(Number)));
 }
 
 export function earliest(first: Date, ...others: Date[]): Date {
-  return others.reduce((a, b) => (b < a ? b : a), first);
+  return new Date(Math.min(...[first, ...others].map(Number)));
 }

@@ -38,12 +38,17 @@ type NameOf<Kind extends EndpointKind> = {
   [Name in EndpointName]: Endpoints[Name]['kind'] extends Kind ? Name : never;
 }[EndpointName];
 
+/** The server has checked the call against this same endpoint of the contract. */
+function typed<Name extends EndpointName>(call: unknown): Call<Name> {
+  return call as Call<Name>;
+}
+
 /** Serves a query or an action. */
 export function route<Name extends NameOf<'query' | 'action'>>(
   name: Name,
   handle: (services: Services, call: Call<Name>) => Promise<OutputOf<Name>>,
 ): Route {
-  return { name, handle: (services, call) => handle(services, call as Call<Name>) };
+  return { name, handle: (services, call) => handle(services, typed<Name>(call)) };
 }
 
 interface Command<Name extends EndpointName, Outcome> {
@@ -59,7 +64,7 @@ export function command<Name extends NameOf<'command'>, Outcome>(name: Name, ste
     async handle(services, anyCall) {
       const { actor, input, idempotencyKey: key = '' } = anyCall;
       if (key.length < 8 || key.length > 100) throw new Refusal('idempotency_key_missing');
-      const call = anyCall as Call<Name>;
+      const call = typed<Name>(anyCall);
       const attempt = {
         scope: actor?.userId ?? '',
         key,

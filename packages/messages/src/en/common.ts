@@ -26,6 +26,8 @@ export const status = {
 export const common = {
   appName: 'Errand Booking',
   retry: 'Try again',
+  offline: 'Offline',
+  offlineSince: 'Offline · updated {{time}}',
   shopCostNote: 'Shop and provider costs are separate. You pay them directly, never through this app.',
   asap: 'As soon as possible',
   today: 'Today',

@@ -1,0 +1,2 @@
+export { PlainStack as default } from '@/features/shell/PlainStack';
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,46 @@
+import { DAY_MS, SECOND_MS } from '@errand/domain';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import { storage } from '@/device';
+
+const KEEP_MS = 7 * DAY_MS;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // The client retries and says when it is offline, so nothing here waits silently for a network.
+    queries: { networkMode: 'always', retry: false, staleTime: 15 * SECOND_MS, gcTime: KEEP_MS },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+/**
+ * Restores the last known state, for a cold start with no network, and keeps saving it until stopped.
+ * A query opts out with `meta: { isPassing: true }`.
+ */
+export async function keepCacheOnDevice(key: string): Promise<() => void> {
+  let isStopped = false;
+  const [stop, restored] = persistQueryClient({
+    queryClient,
+    maxAge: KEEP_MS,
+    buster: Constants.expoConfig?.version,
+    persister: createAsyncStoragePersister({
+      key,
+      // Saves are throttled, and a late one must not bring back what signing out erased.
+      storage: {
+        getItem: (name) => storage.getItem(name),
+        removeItem: (name) => storage.removeItem(name),
+        setItem: async (name, value) => isStopped || storage.setItem(name, value),
+      },
+    }),
+    // Also those whose latest refresh failed, which is every query while offline.
+    dehydrateOptions: { shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isPassing },
+  });
+  await restored.catch(() => {});
+  await queryClient.invalidateQueries({ refetchType: 'none' });
+  return () => {
+    isStopped = true;
+    stop();
+  };
+}

@@ -1,0 +1,85 @@
+import { Account } from '@errand/contract';
+import { z } from 'zod';
+import { create } from 'zustand';
+import { storage, tokenStore } from '@/device';
+import { api, client } from './client';
+import { stayConnected } from './connection';
+import { followFeed } from './feedEvents';
+import { keepCacheOnDevice, queryClient } from './queryClient';
+
+/** The account is stored beside its token, so that the app opens with no network. */
+const StoredSession = z.object({ token: z.string(), account: Account });
+type StoredSession = z.infer<typeof StoredSession>;
+
+interface SessionState {
+  isStarting: boolean;
+  account: Account | null;
+}
+
+export const useSession = create<SessionState>(() => ({ isStarting: true, account: null }));
+
+let stopFollowing: (() => void)[] = [];
+
+/** Where to store something of an account's on the device. Signing out erases all such keys. */
+export function accountStorageKey(accountId: string, name: string): string {
+  return `${accountId}:${name}`;
+}
+
+async function open({ token, account }: StoredSession): Promise<void> {
+  client.session.token = token;
+  const stopSaving = await keepCacheOnDevice(accountStorageKey(account.id, 'cache'));
+  stopFollowing = [stopSaving, followFeed(account.id), stayConnected()];
+  useSession.setState({ isStarting: false, account });
+}
+
+export async function startSession(session: StoredSession): Promise<void> {
+  await tokenStore.write(JSON.stringify(session));
+  await open(session);
+}
+
+/** After the server has replied with a newer state of the signed-in account. */
+export function updateAccount(account: Account): void {
+  const { token } = client.session;
+  if (!token || useSession.getState().account?.id !== account.id) return;
+  useSession.setState({ account });
+  void tokenStore.write(JSON.stringify({ token, account }));
+}
+
+async function readStoredSession(): Promise<StoredSession | null> {
+  try {
+    return StoredSession.parse(JSON.parse((await tokenStore.read()) ?? ''));
+  } catch {
+    return null;
+  }
+}
+
+export async function resumeSession(): Promise<void> {
+  const stored = await readStoredSession();
+  if (!stored) return useSession.setState({ isStarting: false, account: null });
+  await open(stored);
+  // A rejected token ends the session through `onRejected`. Any other failure leaves the stored account in use.
+  api.getAccount().then(updateAccount, () => {});
+}
+
+/** Stops everything that runs for the account, and leaves what is stored. */
+export function suspendSession(): void {
+  for (const stop of stopFollowing.splice(0)) stop();
+  client.session.token = null;
+  useSession.setState({ account: null });
+  queryClient.clear();
+}
+
+/** Leaves the account in this window only, and its token good for any other window that has it. */
+export async function leaveSession(): Promise<void> {
+  suspendSession();
+  await tokenStore.clear();
+}
+
+/** Erases the account from this device. Revoking its token on the server is the caller's business. */
+export async function endSession(): Promise<void> {
+  const prefix = accountStorageKey(useSession.getState().account?.id ?? '', '');
+  await leaveSession();
+  await storage.multiRemove((await storage.getAllKeys()).filter((key) => key.startsWith(prefix)));
+}
+
+client.session.onRejected = () => void endSession();

@@ -1,0 +1,48 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { queryClient } from '@/data/queryClient';
+import { resumeSession, suspendSession, useSession } from '@/data/session';
+import { AppShell } from '@/ui';
+
+/** Lets each kind of account reach its own screens only. */
+function Routes(): ReactNode {
+  const { isStarting, account } = useSession();
+  if (isStarting) return null;
+  const isCustomer = account?.role === 'customer';
+  const isPartner = account?.role === 'partner';
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={isCustomer && account.profile !== null}>
+        <Stack.Screen name="(customer)" />
+      </Stack.Protected>
+      <Stack.Protected guard={isPartner}>
+        <Stack.Screen name="partner" />
+      </Stack.Protected>
+      <Stack.Protected guard={isCustomer && account.profile === null}>
+        <Stack.Screen name="profile-setup" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isCustomer && !isPartner}>
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+      <Stack.Protected guard={isCustomer || isPartner}>
+        <Stack.Screen name="(shared)" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  useEffect(() => {
+    void resumeSession();
+    return suspendSession;
+  }, []);
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <AppShell>
+        <Routes />
+      </AppShell>
+    </QueryClientProvider>
+  );
+}

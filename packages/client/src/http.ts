@@ -1,0 +1,107 @@
+import {
+  type Endpoint,
+  type EndpointName,
+  endpoints,
+  type InputOf,
+  type OutputOf,
+  Problem,
+  pathFields,
+  Refusal,
+  SERVER_TIME_HEADER,
+} from '@errand/contract';
+import type { Session } from './session';
+
+export interface CallOptions {
+  /** Pass the same key to repeat an intent whose reply was lost. By default each call is a new intent. */
+  idempotencyKey?: string;
+}
+
+type Arguments<Name extends EndpointName> =
+  Record<string, never> extends InputOf<Name>
+    ? [input?: InputOf<Name>, options?: CallOptions]
+    : [input: InputOf<Name>, options?: CallOptions];
+
+/** One function per endpoint of the contract. Each throws a Refusal, with the code `offline` when nothing answered. */
+export type Api = { [Name in EndpointName]: (...args: Arguments<Name>) => Promise<OutputOf<Name>> };
+
+export interface HttpRequest {
+  method: string;
+  path: string;
+  headers?: Record<string, string>;
+  body?: BodyInit;
+  timeoutMs?: number;
+}
+
+export interface HttpOptions {
+  baseUrl: string;
+  newId(): string;
+  fetch?: typeof fetch;
+}
+
+const TIMEOUT_MS = 12_000;
+const RETRY_DELAYS_MS = [250, 750];
+
+/** Sends with the token, and reads the JSON reply. For the few requests that are not in the contract, such as bytes. */
+export type Send = <Reply>(request: HttpRequest) => Promise<Reply>;
+
+export function createSend(options: HttpOptions, session: Session): Send {
+  async function sendOnce({ path, headers, timeoutMs = TIMEOUT_MS, ...init }: HttpRequest): Promise<unknown> {
+    const { token } = session;
+    const timeout = new AbortController();
+    const timer = setTimeout(() => timeout.abort(), timeoutMs);
+    const { response, reply } = await (options.fetch ?? fetch)(options.baseUrl + path, {
+      ...init,
+      headers: { ...headers, ...(token ? { authorization: `Bearer ${token}` } : null) },
+      signal: timeout.signal,
+    })
+      .then(async (answer) => ({ response: answer, reply: (await answer.json()) as unknown }))
+      // Also a reply that is not ours, such as a proxy's error page or a Wi-Fi portal.
+      .catch(() => Promise.reject(new Refusal('offline')))
+      .finally(() => clearTimeout(timer));
+
+    session.noteServerTime(Number(response.headers.get(SERVER_TIME_HEADER)));
+    if (response.ok) return reply;
+    const problem = Problem.safeParse(reply).data;
+    if (problem?.code === 'unauthenticated') session.noteRejected(token);
+    throw new Refusal(problem?.code ?? 'internal', problem?.details);
+  }
+
+  // Every endpoint is safe to repeat. A request that timed out is not repeated, as its caller has waited long enough.
+  return async <Reply>(request: HttpRequest): Promise<Reply> => {
+    const giveUpAt = Date.now() + TIMEOUT_MS / 2;
+    for (let tries = 0; ; tries++) {
+      try {
+        return (await sendOnce(request)) as Reply;
+      } catch (error) {
+        const delayMs = RETRY_DELAYS_MS[tries];
+        if ((error as Refusal).code !== 'offline' || delayMs === undefined || Date.now() > giveUpAt) throw error;
+        await new Promise((resolve) => setTimeout(resolve, delayMs));
+      }
+    }
+  };
+}
+
+function toRequest(endpoint: Endpoint, input: Record<string, unknown>, idempotencyKey: () => string): HttpRequest {
+  const { method } = endpoint;
+  const inPath = pathFields(endpoint);
+  const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(input[name])));
+  const fields = Object.entries(input).filter(([name, value]) => value !== undefined && !inPath.includes(name));
+  if (method === 'GET') {
+    const query = new URLSearchParams(fields.map(([name, value]) => [name, String(value)])).toString();
+    return { method, path: query ? `${path}?${query}` : path };
+  }
+  const headers = {
+    'content-type': 'application/json',
+    ...(endpoint.kind === 'command' ? { 'idempotency-key': idempotencyKey() } : null),
+  };
+  return { method, path, headers, body: JSON.stringify(Object.fromEntries(fields)) };
+}
+
+export function createApi({ newId }: HttpOptions, send: Send): Api {
+  const callers = Object.entries(endpoints).map(([name, endpoint]) => [
+    name,
+    (input: Record<string, unknown> = {}, options: CallOptions = {}) =>
+      send(toRequest(endpoint, input, () => options.idempotencyKey ?? newId())),
+  ]);
+  return Object.fromEntries(callers) as Api;
+}
