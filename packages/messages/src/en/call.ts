@@ -1,0 +1,3 @@
+export const call = {
+  start: 'Video call',
+} as const;
