@@ -1,6 +1,7 @@
 import { call } from './call';
 import { category, common, field, mail, status } from './common';
 import { errors } from './errors';
+import { price, task } from './task';
 import { ui } from './ui';
 
 export const en = {
@@ -11,5 +12,7 @@ export const en = {
   field,
   mail,
   status,
+  price,
+  task,
   ui,
 } as const;
