@@ -21,6 +21,13 @@ export function dial(phone: string): Promise<boolean> {
   return succeeded(Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`));
 }
 
+/** Opens a web address, an e-mail address or a phone number. Resolves to false for any other text. */
+export async function openContact(contact: string): Promise<boolean> {
+  if (/^https?:\/\/\S+$/.test(contact)) return succeeded(Linking.openURL(contact));
+  if (/^\S+@\S+$/.test(contact)) return succeeded(Linking.openURL(`mailto:${contact}`));
+  return /^[\d\s()+-]+$/.test(contact) && dial(contact);
+}
+
 /** A page cannot open the browser's settings, so there the screen has to explain the way in words. */
 export const canOpenSettings: boolean = Platform.OS !== 'web';
 

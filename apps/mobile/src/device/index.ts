@@ -1,6 +1,6 @@
 export { copyText } from './clipboard';
 export { onForegroundChange } from './foreground';
-export { canOpenSettings, dial, openDirections, openSettings } from './handOff';
+export { canOpenSettings, dial, openContact, openDirections, openSettings } from './handOff';
 export { hideAppFromReaders } from './hideApp';
 export { newId } from './id';
 export { deviceRegion, deviceTimeZone } from './locale';
