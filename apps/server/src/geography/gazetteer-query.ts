@@ -24,10 +24,6 @@ const startingWith = (word: string): string => `'${word}':*`;
 const all = (terms: string[]): string => `(${terms.join(' & ')})`;
 const any = (terms: string[]): string => `(${terms.join(' | ')})`;
 
-export function allWholeWords(words: string[]): string {
-  return all(words.map((word) => `'${word}'`));
-}
-
 /** Each typed word begins a word of the place. */
 export function readAsTyped(words: string[], common: string[]): Reading {
   return {

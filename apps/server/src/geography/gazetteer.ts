@@ -3,7 +3,7 @@ import { greatCircleKm, type LatLng } from '@errand/domain';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { nameKeyOf, positionOf } from './gazetteer-entry';
-import { allWholeWords, type Reading, readAsTyped, readWithTypo } from './gazetteer-query';
+import { type Reading, readAsTyped, readWithTypo } from './gazetteer-query';
 import { stemsOf, wordsOf } from './gazetteer-words';
 
 export interface SearchOptions {
@@ -96,6 +96,7 @@ async function findMatches(db: Db, reading: Reading, { near, limit }: SearchOpti
       select ${columns} from places where area_id is not null order by ${distance} limit ${sql.lit(NEIGHBOURS_SEARCHED)}
     ) as neighbours where ${isCrowded} and words @@ ${full} limit ${sql.lit(NEIGHBOURS_RANKED)})`;
 
+  // Best first: real, name typed in full, most words typed whole, every word of the name begun, match in the name.
   // `materialized` hides the limit from the planner, which would otherwise scan the table hoping to fill it early.
   const { rows } = await sql<Match>`
     with matches as materialized (
@@ -115,8 +116,8 @@ async function findMatches(db: Db, reading: Reading, { near, limit }: SearchOpti
     order by
       approximate,
       ${isNameTyped} desc,
+      length(words) - length(ts_delete(words, ${reading.meant}::text[])) desc,
       length(name_words) = ${reading.wordCount} and name_words @@ ${full} desc,
-      words @@ ${allWholeWords(reading.meant)}::tsquery desc,
       name_words @@ ${full} desc,
       ${distance},
       length(address),

@@ -23,7 +23,7 @@ create table places (
 );
 create index places_words on places using gin (words);
 create index places_name_key on places (name_key);
-create index places_position on places using gist (position);
+create index places_position on places using gist (position) where area_id is not null;
 
 -- Every word of the gazetteer under each of its stems, for correcting typos.
 create table place_words (

@@ -14,6 +14,7 @@ export interface Feature {
 }
 
 const MAX_COLLECTION_DEPTH = 8;
+const TYPES_READ = ['Point', 'MultiPoint', 'Polygon', 'MultiPolygon'];
 
 /** The features of any GeoJSON value, a bare geometry counting as one; null when the value is not GeoJSON. */
 export function featuresOf(value: unknown): Feature[] | null {
@@ -32,12 +33,16 @@ function toFeature(value: unknown): Feature {
 function geometriesOf(value: unknown, depth: number): Geometry[] {
   if (!isObject(value) || typeof value.type !== 'string') return [];
   if (!Array.isArray(value.geometries)) {
-    return 'coordinates' in value ? [{ type: value.type, coordinates: value.coordinates }] : [];
+    return 'coordinates' in value ? [{ type: standardType(value.type), coordinates: value.coordinates }] : [];
   }
   if (depth >= MAX_COLLECTION_DEPTH) {
     throw unreadable(`Geometry collections are nested deeper than the limit of ${MAX_COLLECTION_DEPTH}.`);
   }
   return value.geometries.flatMap((member) => geometriesOf(member, depth + 1));
+}
+
+function standardType(type: string): string {
+  return TYPES_READ.find((standard) => standard.toLowerCase() === type.trim().toLowerCase()) ?? type;
 }
 
 /** A property or field as text. Lists, objects and nulls have none. */

@@ -7,6 +7,7 @@ import {
   type LatLng,
   parseHours,
 } from '@errand/domain';
+import { getAllTimezones } from 'countries-and-timezones';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { changeGeography, loadAreaLocator } from './area-locator';
@@ -122,11 +123,14 @@ async function saveArea(tx: Db, area: AreaPreview, confirmRates: boolean): Promi
 /** Checks everything that `importArea` checks and gives the shape that it would store, without a database. */
 export function previewArea(file: ImportFile, options: AreaImportOptions): AreaPreview {
   const settings = checkSettings(options);
-  const polygons = readPolygons(file, options.where);
+  const { polygons, featuresSkipped } = readPolygons(file, options.where);
   const shape = shapeArea(polygons);
   if (!shape) throw importRefusal('no_polygons', `The polygons of ${file.name} enclose no ground.`);
-  const zoneWarning = checkAgainstZone(shape.centre, settings.timezone);
-  return { ...settings, ...shape, polygons: polygons.length, warnings: zoneWarning ? [zoneWarning] : [] };
+  const warnings = [
+    checkAgainstZone(shape.centre, settings.timezone),
+    featuresSkipped > 0 ? `Features with no polygon were left out: ${featuresSkipped}.` : null,
+  ].filter((warning) => warning !== null);
+  return { ...settings, ...shape, polygons: polygons.length, warnings };
 }
 
 function checkSettings(options: AreaImportOptions): AreaSettings {
@@ -138,7 +142,10 @@ function checkSettings(options: AreaImportOptions): AreaSettings {
     throw importRefusal('invalid_option', `An area needs a name of 1 to ${MAX_NAME_LENGTH} characters.`);
   }
   // Abbreviations and offsets pass for zones, but "IST" is three of them and "+01:00" knows no summer time.
-  const timezone = options.timezone.trim();
+  const zoneKey = options.timezone.trim().toLowerCase();
+  const timezone =
+    Object.keys(getAllTimezones({ deprecated: true })).find((zone) => zone.toLowerCase() === zoneKey) ??
+    options.timezone.trim();
   if (!isTimeZone(timezone) || !/\/|^UTC$/i.test(timezone)) {
     throw importRefusal('invalid_option', `Unknown time zone "${timezone}". Use an IANA name, such as Asia/Kolkata.`);
   }

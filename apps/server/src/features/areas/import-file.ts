@@ -54,7 +54,8 @@ export function parseJson(name: string, text: string, expected: string): unknown
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw unreadable(`${name} is not ${expected}: it is not valid JSON (${(error as Error).message}).`);
+    const cause = (error as Error).message.replace(/[\s\p{Cc}]+/gu, ' ');
+    throw unreadable(`${name} is not ${expected}: it is not valid JSON (${cause}).`);
   }
 }
 

@@ -28,7 +28,6 @@ interface Layout {
 export const MAX_ROWS = 1_000_000;
 const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_SEARCHED_FOR_HEADER = 50;
-const DECIMAL = /^\s*[-+−]?\d+[.,]\d+\s*$/;
 
 /** @param givenColumns Names for the columns of a file that has no header, or in place of those it has. */
 export function readCsv(name: string, text: string, givenColumns?: string[]): PlaceTable {
@@ -61,6 +60,10 @@ export function coordinateColumns(columns: string[]): { latColumn: number; lngCo
   return { latColumn: findColumns(columns, 'lat')[0] ?? -1, lngColumn: findColumns(columns, 'lng')[0] ?? -1 };
 }
 
+function isDecimal(cell: string): boolean {
+  return /^[-+−]?\d+[.,]\d+$/.test(cell.trim());
+}
+
 /** Catches the two slips that would otherwise be read as a wrong place without a word. */
 function faultOf(cells: string[], columns: string[], coordinates: string): string | undefined {
   if (/^[-\d\s]+$/.test(coordinates) && cells.slice(columns.length).some((cell) => cell.trim() !== '')) {
@@ -81,29 +84,31 @@ function layoutOfHeader(name: string, text: string): Layout {
     if (columns) return { delimiter, columns, firstDataRow: header + 1 };
   }
 
-  const widest = samples.flatMap(({ records }) => records).reduce((a, b) => (b.length > a.length ? b : a), []);
-  if (widest.length < 2) throw unreadable(`${name} is not CSV, GeoJSON or JSON records: it has no columns.`);
+  const row = samples.flatMap(({ records }) => records).find((cells) => cells.filter(isDecimal).length >= 2);
+  if (!row) {
+    throw unreadable(`${name} lacks a latitude or a longitude column, or is not CSV, GeoJSON or JSON records.`);
+  }
   const example = '--columns id,name,lat,lon';
   throw importRefusal(
     'missing_columns',
-    `${name} has no header row that names a latitude and a longitude column. Name its ${widest.length} columns ` +
-      `in order with --columns, such as ${example}. A row reads: ${listSome(widest)}.`,
+    `${name} has no header row that names a latitude and a longitude column. Name its ${row.length} columns ` +
+      `in order with --columns, such as ${example}. A row reads: ${listSome(row)}.`,
   );
 }
 
-/** The data starts at the first row with decimal numbers where the coordinates should be. */
+/** Takes the delimiter that puts numbers where the coordinates should be, and skips title and header rows. */
 function layoutOfGiven(name: string, text: string, columns: string[]): Layout {
   if (!hasCoordinates(columns)) {
     throw importRefusal('missing_columns', `--columns must include lat and lon. It names: ${listSome(columns, 30)}.`);
   }
   const { latColumn, lngColumn } = coordinateColumns(columns);
-  const isData = (cells: string[]): boolean => [latColumn, lngColumn].every((i) => DECIMAL.test(cells[i] ?? ''));
+  const isData = (cells: string[]): boolean => [latColumn, lngColumn].every((i) => isDecimal(cells[i] ?? ''));
   const [best] = samplesOf(name, text).toSorted(
     (a, b) => b.records.filter(isData).length - a.records.filter(isData).length,
   );
   const isHeading = (cells: string[]): boolean =>
     cells.filter((cell) => cell.trim() !== '').length < 2 ||
-    !cells.some((cell) => DECIMAL.test(cell) || /^\d+$/.test(cell));
+    !cells.some((cell) => isDecimal(cell) || /^\d+$/.test(cell));
   const firstDataRow = Math.max(0, best?.records.findIndex((cells) => !isHeading(cells)) ?? 0);
   return { delimiter: best?.delimiter ?? ',', columns, firstDataRow };
 }

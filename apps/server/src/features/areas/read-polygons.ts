@@ -7,11 +7,12 @@ import { type ImportFile, parseJson, readText } from './import-file';
 import { importRefusal, listSome, unreadable } from './import-refusal';
 
 const MAX_VERTICES = 1_000_000;
+const POLYGON_TYPES = ['Polygon', 'MultiPolygon'];
 
 const MultiPolygonCoordinates = z.array(z.array(z.array(z.array(z.number()).min(2))));
 
 /** The polygons of a GeoJSON file, or of those features whose property matches `where` (KEY=VALUE). */
-export function readPolygons(file: ImportFile, where?: string): Rings[] {
+export function readPolygons(file: ImportFile, where?: string): { polygons: Rings[]; featuresSkipped: number } {
   const features = featuresOf(parseJson(file.name, readText(file, 'GeoJSON'), 'GeoJSON'));
   if (!features) throw unreadable(`${file.name} is JSON but not GeoJSON: it holds no feature or geometry.`);
 
@@ -40,7 +41,8 @@ export function readPolygons(file: ImportFile, where?: string): Rings[] {
     throw importRefusal('file_too_large', `${file.name} has more than ${limit} vertices. Simplify the boundary.`);
   }
   for (const [lng = 0, lat = 0] of vertices) checkDegrees(file.name, { lat, lng });
-  return parsed.data;
+  const skipped = chosen.filter((feature) => !feature.geometries.some(({ type }) => POLYGON_TYPES.includes(type)));
+  return { polygons: parsed.data, featuresSkipped: skipped.length };
 }
 
 function choose(features: Feature[], where: string): Feature[] {

@@ -100,7 +100,7 @@ export function checkSorted(name: string, { usable, outside, rejected }: SortedP
 function parseDegrees(text: string, positive: string, negative: string): number {
   const [, digits, compass] =
     /^([-+]?(?:\d+(?:\.\d*)?|\.\d+)(?:E[-+]?\d+)?) ?°? ?([A-Z]?)$/.exec(
-      text.trim().toUpperCase().replace(',', '.').replace('−', '-'),
+      text.normalize('NFKC').trim().toUpperCase().replace(',', '.').replace('−', '-'),
     ) ?? [];
   if (compass === negative) return -Math.abs(Number(digits));
   return compass === '' || compass === positive ? Number(digits) : Number.NaN;
