@@ -3,7 +3,9 @@ import { call } from './call';
 import { category, common, field, mail, status } from './common';
 import { errors } from './errors';
 import { crash, feed, home, myTasks, tabs } from './home';
+import { earnings, partnerHome, partnerTask, whereabouts } from './partner';
 import { price, task } from './task';
+import { rating, receipt, tracking } from './tracking';
 import { ui } from './ui';
 
 export const en = {
@@ -25,5 +27,12 @@ export const en = {
   status,
   price,
   task,
+  earnings,
+  partnerHome,
+  partnerTask,
+  rating,
+  receipt,
+  tracking,
+  whereabouts,
   ui,
 } as const;
