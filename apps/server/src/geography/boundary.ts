@@ -22,16 +22,7 @@ export function compileBoundary(boundary: Boundary): CompiledBoundary {
   const edges = edgesOf(boundary);
   if (edges.length === 0) return { contains: () => false };
 
-  const index = new Flatbush(edges.length);
-  for (const { from, to } of edges) {
-    index.add(
-      Math.min(from.lng, to.lng),
-      Math.min(from.lat, to.lat),
-      Math.max(from.lng, to.lng),
-      Math.max(from.lat, to.lat),
-    );
-  }
-  index.finish();
+  const index = indexOf(edges);
 
   return {
     contains({ lat, lng }: LatLng): boolean {
@@ -47,6 +38,35 @@ export function compileBoundary(boundary: Boundary): CompiledBoundary {
       return oddParts.size > 0;
     },
   };
+}
+
+/** Whether so many edges lie across each other that the rings are a scribble, which would take minutes to untangle. */
+export function isScribble(boundary: Boundary): boolean {
+  const edges = edgesOf(boundary);
+  if (edges.length === 0) return false;
+  const index = indexOf(edges);
+  // Wards that share their borders stay far below this.
+  let overlapsLeft = 500_000 + 50 * edges.length;
+  return edges.some((edge) => {
+    overlapsLeft -= index.search(...boxOf(edge)).length;
+    return overlapsLeft < 0;
+  });
+}
+
+function indexOf(edges: Edge[]): Flatbush {
+  const index = new Flatbush(edges.length);
+  for (const edge of edges) index.add(...boxOf(edge));
+  index.finish();
+  return index;
+}
+
+function boxOf({ from, to }: Edge): [west: number, south: number, east: number, north: number] {
+  return [
+    Math.min(from.lng, to.lng),
+    Math.min(from.lat, to.lat),
+    Math.max(from.lng, to.lng),
+    Math.max(from.lat, to.lat),
+  ];
 }
 
 function edgesOf(boundary: Boundary): Edge[] {

@@ -147,6 +147,13 @@ describe('a refused area changes nothing', () => {
     ['a web page', '<!DOCTYPE html><p>Not found', {}, 'unreadable_file', 'a web page'],
     ['a file cut short', JSON.stringify(TOWN).slice(0, 40), {}, 'unreadable_file', 'not valid JSON'],
     ['other JSON', { type: 'Topology', arcs: [] }, {}, 'unreadable_file', 'not GeoJSON'],
+    [
+      'points out of order',
+      polygon(Array.from({ length: 2000 }, (_, i) => [77 + Math.sin(i * 3), 13 + Math.cos(i * 3)])),
+      {},
+      'unreadable_file',
+      'in order',
+    ],
     ['deep nesting', nested, {}, 'unreadable_file', 'nested'],
   ])('%s', async (_, geojson, options, fault, cause) => {
     await town.area();

@@ -160,6 +160,7 @@ describe('a refused file changes nothing', () => {
     ['a workbook', 'PK\x03\x04', 'unreadable_file', 'workbook'],
     ['JSON named as CSV', JSON.stringify([MILL]), 'unreadable_file', 'holds JSON'],
     ['another encoding', Buffer.from(CLEAN, 'latin1'), 'unreadable_file', 'not UTF-8'],
+    ['too many rows', CLEAN + '\n'.repeat(1_000_000), 'file_too_large', '1,000,000 rows'],
     ['an empty file', '', 'unreadable_file', 'empty'],
   ])('%s', async (_, content, fault, cause, options = {}) => {
     expect(await refusalOf(town.places(content, options))).toEqual({ fault, reason: expect.stringContaining(cause) });

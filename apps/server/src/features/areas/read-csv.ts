@@ -36,8 +36,9 @@ export function readCsv(name: string, text: string, givenColumns?: string[]): Pl
     : layoutOfHeader(name, text);
   const { latColumn, lngColumn } = coordinateColumns(columns);
 
-  const records = parseRecords(name, text, delimiter, firstDataRow + MAX_ROWS + 1);
-  if (records.length > firstDataRow + MAX_ROWS) throw tooManyRows(name);
+  const maxLines = firstDataRow + MAX_ROWS + 1;
+  if (text.split(/\r\n?|\n/, maxLines + 1).length > maxLines) throw tooManyRows(name);
+  const records = parseRecords(name, text, delimiter);
   const rows = records.flatMap((cells, i): PlaceRow[] => {
     if (i < firstDataRow || cells.every((cell) => cell.trim() === '')) return [];
     const [lat, lng] = [cells[latColumn] ?? '', cells[lngColumn] ?? ''];
@@ -118,15 +119,14 @@ function samplesOf(name: string, text: string): { delimiter: string; records: st
   const start = text.slice(0, 200_000);
   return DELIMITERS.map((delimiter) => ({
     delimiter,
-    records: parseRecords(name, start, delimiter, ROWS_SEARCHED_FOR_HEADER, { skip_records_with_error: true }),
+    records: parseRecords(name, start, delimiter, { to: ROWS_SEARCHED_FOR_HEADER, skip_records_with_error: true }),
   }));
 }
 
-function parseRecords(name: string, text: string, delimiter: string, to: number, extra: Options = {}): string[][] {
+function parseRecords(name: string, text: string, delimiter: string, extra: Options = {}): string[][] {
   try {
     return parse(text, {
       delimiter,
-      to,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,

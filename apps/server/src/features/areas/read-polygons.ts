@@ -1,5 +1,6 @@
 import type { LatLng } from '@errand/domain';
 import { z } from 'zod';
+import { isScribble } from '../../geography/boundary';
 import type { Rings } from './area-shape';
 import { CONVERT_TO_DEGREES, isOnEarth, looksProjected, mirrored } from './coordinates';
 import { type Feature, featuresOf, textOf } from './geojson';
@@ -41,6 +42,9 @@ export function readPolygons(file: ImportFile, where?: string): { polygons: Ring
     throw importRefusal('file_too_large', `${file.name} has more than ${limit} vertices. Simplify the boundary.`);
   }
   for (const [lng = 0, lat = 0] of vertices) checkDegrees(file.name, { lat, lng });
+  if (isScribble({ type: 'MultiPolygon', coordinates: parsed.data })) {
+    throw unreadable(`The edges of ${file.name} cross each other everywhere. A ring must list its points in order.`);
+  }
   const skipped = chosen.filter((feature) => !feature.geometries.some(({ type }) => POLYGON_TYPES.includes(type)));
   return { polygons: parsed.data, featuresSkipped: skipped.length };
 }
