@@ -1,6 +1,8 @@
 #!/usr/bin/env node
 import { Command, CommanderError } from 'commander';
 import { version } from '../../package.json';
+import { addAreaCommand } from './commands/area';
+import { addPlacesCommand } from './commands/places';
 import { printFailure, refuseCommand } from './output';
 
 const program = new Command('errand-booking')
@@ -12,6 +14,8 @@ const program = new Command('errand-booking')
   .exitOverride();
 
 // Each command file exports `addXCommand(program)`, called here.
+addAreaCommand(program);
+addPlacesCommand(program);
 
 try {
   await program.parseAsync();
