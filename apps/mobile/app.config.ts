@@ -45,6 +45,13 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'The camera takes photos for a task or its chat, and shows your video on a call.',
+        photosPermission: 'You choose which of your photos to add to a task or its chat.',
+      },
+    ],
     ['expo-notifications', { icon: './assets/notification.png', color: brandColor }],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
   ],

@@ -8,6 +8,7 @@ import {
   pathFields,
   Refusal,
   SERVER_TIME_HEADER,
+  UPLOAD_TYPE,
 } from '@errand/contract';
 import type { Session } from './session';
 
@@ -30,6 +31,8 @@ export interface HttpRequest {
   headers?: Record<string, string>;
   body?: BodyInit;
   timeoutMs?: number;
+  /** The media type of a reply that is to be read as bytes. */
+  download?: string;
 }
 
 export interface HttpOptions {
@@ -39,13 +42,20 @@ export interface HttpOptions {
 }
 
 const TIMEOUT_MS = 12_000;
+/** A photo on a weak signal. */
+const BYTES_TIMEOUT_MS = 120_000;
 const RETRY_DELAYS_MS = [250, 750];
 
-/** Sends with the token, and reads the JSON reply. For the few requests that are not in the contract, such as bytes. */
+/** Sends with the token, and reads the reply. For the few requests that are not in the contract. */
 export type Send = <Reply>(request: HttpRequest) => Promise<Reply>;
 
+async function readReply(response: Response, download: string | undefined): Promise<unknown> {
+  const isBytes = response.headers.get('content-type') === download;
+  return isBytes ? new Uint8Array(await response.arrayBuffer()) : response.json();
+}
+
 export function createSend(options: HttpOptions, session: Session): Send {
-  async function sendOnce({ path, headers, timeoutMs = TIMEOUT_MS, ...init }: HttpRequest): Promise<unknown> {
+  async function sendOnce({ path, headers, download, timeoutMs = TIMEOUT_MS, ...init }: HttpRequest): Promise<unknown> {
     const { token } = session;
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(), timeoutMs);
@@ -54,7 +64,7 @@ export function createSend(options: HttpOptions, session: Session): Send {
       headers: { ...headers, ...(token ? { authorization: `Bearer ${token}` } : null) },
       signal: timeout.signal,
     })
-      .then(async (answer) => ({ response: answer, reply: (await answer.json()) as unknown }))
+      .then(async (answer) => ({ response: answer, reply: await readReply(answer, download) }))
       // Also a reply that is not ours, such as a proxy's error page or a Wi-Fi portal.
       .catch(() => Promise.reject(new Refusal('offline')))
       .finally(() => clearTimeout(timer));
@@ -82,13 +92,24 @@ export function createSend(options: HttpOptions, session: Session): Send {
 }
 
 function toRequest(endpoint: Endpoint, input: Record<string, unknown>, idempotencyKey: () => string): HttpRequest {
-  const { method } = endpoint;
+  const { method, upload, download } = endpoint;
   const inPath = pathFields(endpoint);
   const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(input[name])));
   const fields = Object.entries(input).filter(([name, value]) => value !== undefined && !inPath.includes(name));
   if (method === 'GET') {
     const query = new URLSearchParams(fields.map(([name, value]) => [name, String(value)])).toString();
-    return { method, path: query ? `${path}?${query}` : path };
+    return {
+      method,
+      path: query ? `${path}?${query}` : path,
+      download,
+      timeoutMs: download ? BYTES_TIMEOUT_MS : undefined,
+    };
+  }
+  if (upload) {
+    const body = input.bytes as Uint8Array<ArrayBuffer>;
+    // A server that refuses a body in mid-flight looks like a lost connection.
+    if (body.length > upload.maxBytes) throw upload.tooLarge();
+    return { method, path, headers: { 'content-type': UPLOAD_TYPE }, body, timeoutMs: BYTES_TIMEOUT_MS };
   }
   const headers = {
     'content-type': 'application/json',
@@ -100,7 +121,7 @@ function toRequest(endpoint: Endpoint, input: Record<string, unknown>, idempoten
 export function createApi({ newId }: HttpOptions, send: Send): Api {
   const callers = Object.entries(endpoints).map(([name, endpoint]) => [
     name,
-    (input: Record<string, unknown> = {}, options: CallOptions = {}) =>
+    async (input: Record<string, unknown> = {}, options: CallOptions = {}) =>
       send(toRequest(endpoint, input, () => options.idempotencyKey ?? newId())),
   ]);
   return Object.fromEntries(callers) as Api;

@@ -3,9 +3,12 @@ import type { LinkOptions } from './link';
 import { Live } from './live';
 import { Session } from './session';
 
+export { applyChatUpdate, type Chat, mergeMessages } from './chat';
 export type { Api, CallOptions } from './http';
 export type { LinkStatus } from './link';
 export type { Follower } from './live';
+export { type NewMessage, Outbox } from './outbox';
+export { memoryOutboxStore, type OutboxStore, type Outgoing } from './outbox-store';
 
 export interface Client {
   api: Api;

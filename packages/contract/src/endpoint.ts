@@ -1,5 +1,6 @@
 import type { Role } from '@errand/domain';
 import type { z } from 'zod';
+import type { Refusal } from './errors';
 
 /**
  * - `query` reads.
@@ -16,6 +17,10 @@ export interface Endpoint {
   summary: string;
   /** The roles that may call it. Each use case also checks that the thing named is the caller's own. */
   access: 'anyone' | readonly Role[];
+  /** The body is the input's `bytes` as they are, and not JSON. */
+  upload?: { maxBytes: number; tooLarge(): Refusal };
+  /** The reply is bytes of this media type, and not JSON. */
+  download?: string;
   input: z.ZodObject;
   output: z.ZodType;
 }
@@ -32,3 +37,6 @@ export const SIGNED_IN = ['customer', 'partner', 'staff'] as const;
 
 /** On every reply: the server's clock in epoch milliseconds, since a phone's own may be wrong. */
 export const SERVER_TIME_HEADER = 'x-server-time';
+
+/** An upload is judged by its content, so it claims no type. */
+export const UPLOAD_TYPE = 'application/octet-stream';

@@ -58,6 +58,13 @@ export const errorStatus = {
   already_rated: 409,
   already_tipped: 409,
 
+  chat_closed: 409,
+  message_id_reused: 422,
+  photo_unreadable: 422,
+  photo_too_large: 413,
+  photo_too_many_pixels: 413,
+  photo_limit_reached: 429,
+
   /** An operator's command cannot go ahead; `reason` says why. */
   command_refused: 422,
 } as const;

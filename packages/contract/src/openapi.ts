@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { type Endpoint, pathFields } from './endpoint';
+import { type Endpoint, pathFields, UPLOAD_TYPE } from './endpoint';
 import { endpoints } from './endpoints';
 import { Problem } from './errors';
 
 type JsonSchema = z.core.JSONSchema.JSONSchema;
 
 function jsonSchema(schema: z.ZodType, io: 'input' | 'output'): JsonSchema {
-  const { $schema: _dialect, ...described } = z.toJSONSchema(schema, { io });
+  const { $schema: _dialect, ...described } = z.toJSONSchema(schema, { io, unrepresentable: 'any' });
   return described;
 }
 
@@ -23,6 +23,7 @@ function describeInput(endpoint: Endpoint): object {
     .map(([name, schema]) => ({ name, in: placeOf(name), required: required.includes(name), schema }));
   if (endpoint.kind === 'command') parameters.push({ $ref: '#/components/parameters/IdempotencyKey' });
   if (body.length === 0) return { parameters };
+  if (endpoint.upload) return { parameters, requestBody: { required: true, content: { [UPLOAD_TYPE]: {} } } };
 
   const schema = {
     type: 'object',
@@ -33,7 +34,10 @@ function describeInput(endpoint: Endpoint): object {
 }
 
 function describeOperation(operationId: string, endpoint: Endpoint): object {
-  const { access } = endpoint;
+  const { access, download } = endpoint;
+  const content = download
+    ? { [download]: {} }
+    : { 'application/json': { schema: jsonSchema(endpoint.output, 'output') } };
   return {
     operationId,
     summary: endpoint.summary,
@@ -41,7 +45,7 @@ function describeOperation(operationId: string, endpoint: Endpoint): object {
     security: access === 'anyone' ? [] : [{ token: [] }],
     ...describeInput(endpoint),
     responses: {
-      200: { description: 'Done', content: { 'application/json': { schema: jsonSchema(endpoint.output, 'output') } } },
+      200: { description: 'Done', content },
       default: { $ref: '#/components/responses/Refused' },
     },
   };

@@ -1,10 +1,11 @@
 import { Account } from '@errand/contract';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { storage, tokenStore } from '@/device';
+import { heldFiles, storage, tokenStore } from '@/device';
 import { api, client } from './client';
 import { stayConnected } from './connection';
 import { followFeed } from './feedEvents';
+import { runOutbox } from './outbox';
 import { keepCacheOnDevice, queryClient } from './queryClient';
 
 /** The account is stored beside its token, so that the app opens with no network. */
@@ -28,7 +29,12 @@ export function accountStorageKey(accountId: string, name: string): string {
 async function open({ token, account }: StoredSession): Promise<void> {
   client.session.token = token;
   const stopSaving = await keepCacheOnDevice(accountStorageKey(account.id, 'cache'));
-  stopFollowing = [stopSaving, followFeed(account.id), stayConnected()];
+  stopFollowing = [
+    stopSaving,
+    followFeed(account.id),
+    runOutbox(accountStorageKey(account.id, 'outbox')),
+    stayConnected(),
+  ];
   useSession.setState({ isStarting: false, account });
 }
 
@@ -80,6 +86,7 @@ export async function endSession(): Promise<void> {
   const prefix = accountStorageKey(useSession.getState().account?.id ?? '', '');
   await leaveSession();
   await storage.multiRemove((await storage.getAllKeys()).filter((key) => key.startsWith(prefix)));
+  await heldFiles.removeStartingWith(prefix);
 }
 
 client.session.onRejected = () => void endSession();

@@ -17,6 +17,11 @@ export function taskKey(taskId: string): readonly ['task', string] {
   return ['task', taskId];
 }
 
+/** Queries about what a partner may keep only while holding the task, such as its chat. */
+export function heldKey(taskId: string): readonly unknown[] {
+  return [...taskKey(taskId), 'held'];
+}
+
 function viewKey(taskId: string): readonly unknown[] {
   return [...taskKey(taskId), 'view'];
 }
@@ -39,6 +44,7 @@ export function refreshTaskLists(): void {
 export function cacheTask(task: TaskView): void {
   const known = cachedTask(task.id);
   queryClient.setQueryData(viewKey(task.id), newer(known, task));
+  if (task.forPartner?.customer === null) queryClient.setQueriesData({ queryKey: heldKey(task.id) }, null);
   if (known?.status !== task.status || (task.status === 'draft' && known.version !== task.version)) refreshTaskLists();
 }
 

@@ -27,3 +27,4 @@ export { Touchable } from './Touchable';
 export { useTheme } from './theme';
 export { Checkbox, Stepper, SwitchRow } from './toggles';
 export { type ColorName, floatingShadow, radius, size, space, type TintName, type Tone, themes } from './tokens';
+export { CLOSE_UP_ZOOM, ZoomableImage } from './ZoomableImage';

@@ -6,8 +6,12 @@ function freshPhone() {
     notifications: [],
     tapListeners: new Set(),
     locationAllowed: true,
+    cameraAllowed: true,
     position: { lat: 12.97, lng: 77.59 },
     positionWatchers: new Set(),
+    files: new Map(),
+    /** What the next pick returns, each as `{ bytes, width, height }`. */
+    photosToPick: [],
   };
 }
 

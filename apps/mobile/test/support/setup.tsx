@@ -13,6 +13,9 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'Asia/Kolkata' }],
   getLocales: () => [{ regionCode: 'IN' }],
 }));
+jest.mock('expo-image-picker', () => require('./photoModules').imagePicker);
+jest.mock('expo-image-manipulator', () => require('./photoModules').imageManipulator);
+jest.mock('expo-file-system', () => require('./photoModules').fileSystem);
 jest.mock('burnt', () => require('./nativeModules').burnt);
 jest.mock('react-native-maps', () => require('./nativeModules').maps);
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));

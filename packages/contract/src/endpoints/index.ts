@@ -13,11 +13,13 @@ import { reviewEndpoints } from './review';
 export * from './accounts';
 export * from './areas';
 export * from './booking';
+export * from './chat';
 export * from './dispatch';
 export * from './earnings';
 export * from './feed';
 export * from './fulfilment';
 export * from './payments';
+export * from './photos';
 export * from './platform';
 export * from './review';
 

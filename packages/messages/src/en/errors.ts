@@ -57,5 +57,12 @@ export const errors = {
   already_rated: 'You have already rated this task.',
   already_tipped: 'You have already tipped for this task.',
 
+  chat_closed: 'Messages can be sent only while a partner has the task.',
+  message_id_reused: 'That id already belongs to a different message.',
+  photo_unreadable: 'That file isn’t a photo we can open. Use a JPEG, PNG, HEIC or WebP picture.',
+  photo_too_large: 'That file is too large. A photo can be up to {{megabytes}} MB.',
+  photo_too_many_pixels: 'That picture is too large. A photo can be up to {{megapixels}} megapixels.',
+  photo_limit_reached: 'You can add up to {{max}} photos a day. Try again tomorrow.',
+
   command_refused: '{{reason}}',
 } as const satisfies Record<ErrorCode, string>;

@@ -1,5 +1,6 @@
 import { account, family, profile, signIn } from './account';
 import { call } from './call';
+import { chat, photos } from './chat';
 import { category, common, field, mail, status } from './common';
 import { errors } from './errors';
 import { crash, feed, home, myTasks, tabs } from './home';
@@ -20,10 +21,12 @@ export const en = {
   profile,
   signIn,
   tabs,
+  chat,
   common,
   errors,
   field,
   mail,
+  photos,
   status,
   price,
   task,

@@ -1,0 +1,83 @@
+import { MAX_PHOTOS } from '@errand/domain';
+import { t } from '@errand/messages';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { uploadPhoto } from '@/data/photos';
+import { Field, Icon, type IconName, radius, space, Text, Touchable, useTheme } from '@/ui';
+import { PhotoStrip } from './PhotoStrip';
+import { TILE_SIDE } from './PhotoTile';
+import { usePhotoPicker } from './usePhotoPicker';
+
+type AddTileProps = { icon: IconName; caption: string; label: string; onPress: () => void };
+
+function AddTile({ icon, caption, label, onPress }: AddTileProps): ReactNode {
+  const backgroundColor = useTheme().colors.surface;
+  return (
+    <Touchable label={`${caption}: ${label}`} onPress={onPress} style={[styles.add, { backgroundColor }]}>
+      <Icon name={icon} color="accent" size={24} />
+      <Text variant="secondary">{caption}</Text>
+    </Touchable>
+  );
+}
+
+interface Props {
+  /** The ids of uploaded photos. */
+  value: string[];
+  onChange: (photoIds: string[]) => void;
+  /** True while a photo is on its way up, and so is not yet in `value`. */
+  onBusyChange?: (isBusy: boolean) => void;
+}
+
+/** A task's photos, with its own label. */
+export function PhotoField({ value, onChange, onBusyChange }: Props): ReactNode {
+  // Uploads end long after the render that started them.
+  const latest = useRef({ value, onChange });
+  useEffect(() => {
+    latest.current = { value, onChange };
+  });
+  const picker = usePhotoPicker(value.length, async (photo) => {
+    const photoId = await uploadPhoto(photo);
+    latest.current.value = [...latest.current.value, photoId];
+    latest.current.onChange(latest.current.value);
+  });
+  const reportBusy = useEffectEvent((isBusy: boolean) => onBusyChange?.(isBusy));
+  useEffect(() => reportBusy(picker.isBusy), [picker.isBusy]);
+
+  const hint = t(value.length < MAX_PHOTOS ? 'photos.hint' : 'photos.full', { max: MAX_PHOTOS });
+  return (
+    <Field label={t('photos.field')} optional hint={picker.isBusy ? t('photos.adding') : hint}>
+      <PhotoStrip photoIds={value} onRemove={(photoId) => onChange(value.filter((id) => id !== photoId))}>
+        {picker.busyTiles}
+        {picker.hasRoom ? (
+          <>
+            <AddTile
+              icon="camera"
+              caption={t('photos.camera')}
+              label={t('photos.take')}
+              onPress={() => picker.pick('camera')}
+            />
+            <AddTile
+              icon="image"
+              caption={t('photos.library')}
+              label={t('photos.choose')}
+              onPress={() => picker.pick('library')}
+            />
+          </>
+        ) : null}
+      </PhotoStrip>
+      {picker.notice}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  add: {
+    minWidth: TILE_SIDE,
+    minHeight: TILE_SIDE,
+    padding: space.sm,
+    gap: space.xs,
+    borderRadius: radius.card,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,66 @@
+import { Outbox, type OutboxStore, type Outgoing } from '@errand/client';
+import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { heldFiles, newId, storage } from '@/device';
+import { cacheSentMessage } from './chat';
+import { client } from './client';
+
+interface OutboxState {
+  outbox: Outbox | null;
+  store: OutboxStore | null;
+  messages: Outgoing[];
+}
+
+const SIGNED_OUT: OutboxState = { outbox: null, store: null, messages: [] };
+const useOutboxState = create<OutboxState>(() => SIGNED_OUT);
+
+function deviceStore(prefix: string): OutboxStore {
+  const keyOf = (id: string): string => `${prefix}:${id}`;
+  return {
+    async load() {
+      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyOf('')));
+      const records = keys.length > 0 ? await storage.multiGet(keys) : [];
+      return records.flatMap(([, json]) => (json ? [JSON.parse(json) as Outgoing] : []));
+    },
+    save: (message) => storage.setItem(keyOf(message.id), JSON.stringify(message)),
+    async remove({ id, photo }) {
+      await storage.removeItem(keyOf(id));
+      if (photo) await heldFiles.removeStartingWith(keyOf(photo.id));
+    },
+    savePhoto: (photoId, bytes) => heldFiles.write(keyOf(photoId), bytes),
+    loadPhoto: (photoId) => heldFiles.read(keyOf(photoId)),
+  };
+}
+
+/** Sends the account's stored messages, whichever screen is open. Returns the function that stops it. */
+export function runOutbox(storagePrefix: string): () => void {
+  const store = deviceStore(storagePrefix);
+  const outbox = new Outbox(client, {
+    store,
+    newId,
+    onChange: (messages) => useOutboxState.setState({ messages }),
+    onSent: cacheSentMessage,
+  });
+  useOutboxState.setState({ outbox, store });
+  void outbox.start();
+  return () => {
+    outbox.stop();
+    useOutboxState.setState(SIGNED_OUT);
+  };
+}
+
+/** For the actions of a signed-in screen. */
+export function currentOutbox(): Outbox {
+  const { outbox } = useOutboxState.getState();
+  if (!outbox) throw new Error('Nobody is signed in');
+  return outbox;
+}
+
+export function useOutgoing(taskId: string): Outgoing[] {
+  return useOutboxState(useShallow(({ messages }) => messages.filter((message) => message.taskId === taskId)));
+}
+
+export async function loadQueuedPhoto(photoId: string): Promise<Uint8Array | undefined> {
+  const { store, messages } = useOutboxState.getState();
+  return messages.some(({ photo }) => photo?.id === photoId) ? store?.loadPhoto(photoId) : undefined;
+}

@@ -1,0 +1,39 @@
+import type { ErrorCode, Photo, RefusalDetails } from '@errand/contract';
+
+/** A message that the server has not yet taken. */
+export interface Outgoing {
+  id: string;
+  taskId: string;
+  /** By the server's clock, and never the same twice, so it also gives the order. */
+  queuedAtMs: number;
+  body: string | null;
+  photo: Photo | null;
+  /** Set once it has been refused for good. It is then tried again only on request. */
+  refusal: { code: ErrorCode; details: RefusalDetails } | null;
+}
+
+/** Where an outbox outlives the app. Each message is a record of its own, so two windows never overwrite each other. */
+export interface OutboxStore {
+  load(): Promise<Outgoing[]>;
+  save(message: Outgoing): Promise<void>;
+  /** Removes its photo too. */
+  remove(message: Outgoing): Promise<void>;
+  savePhoto(photoId: string, bytes: Uint8Array): Promise<void>;
+  loadPhoto(photoId: string): Promise<Uint8Array | undefined>;
+}
+
+/** For a program with no device of its own, such as a simulated partner. */
+export function memoryOutboxStore(): OutboxStore {
+  const messages = new Map<string, Outgoing>();
+  const photos = new Map<string, Uint8Array>();
+  return {
+    load: async () => [...messages.values()],
+    save: async (message) => void messages.set(message.id, message),
+    async remove({ id, photo }) {
+      messages.delete(id);
+      if (photo) photos.delete(photo.id);
+    },
+    savePhoto: async (photoId, bytes) => void photos.set(photoId, bytes),
+    loadPhoto: async (photoId) => photos.get(photoId),
+  };
+}

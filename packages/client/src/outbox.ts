@@ -1,0 +1,159 @@
+import { isRefusal, type Message, Refusal } from '@errand/contract';
+import type { Api } from './http';
+import type { Live } from './live';
+import type { OutboxStore, Outgoing } from './outbox-store';
+import type { Session } from './session';
+
+export interface NewMessage {
+  taskId: string;
+  body?: string;
+  photo?: { bytes: Uint8Array; width: number; height: number };
+}
+
+export interface OutboxOptions {
+  store: OutboxStore;
+  newId(): string;
+  /** Everything not yet taken by the server, oldest first. */
+  onChange?(messages: Outgoing[]): void;
+  /** Called just before the message leaves the outbox. */
+  onSent?(taskId: string, message: Message): void;
+}
+
+const FIRST_RETRY_MS = 1000;
+const LAST_RETRY_MS = 30_000;
+/** A message that the server keeps failing on must not hold up the rest for ever. */
+const MAX_SERVER_FAULTS = 6;
+
+/** Stores messages, then sends them one at a time, in order, until each is taken or refused for good. */
+export class Outbox {
+  messages: Outgoing[] = [];
+  private lastWrite: Promise<unknown> = Promise.resolve();
+  private isSending = false;
+  private waits = 0;
+  private serverFaults = 0;
+  private timer?: ReturnType<typeof setTimeout>;
+  private stopListening?: () => void;
+
+  constructor(
+    private readonly client: { api: Api; live: Live; session: Session },
+    private readonly options: OutboxOptions,
+  ) {}
+
+  /** Picks up what an earlier run left, and sends whenever there is a connection. */
+  start(): Promise<void> {
+    this.stopListening = this.client.live.onStatus((status) => status === 'live' && void this.sendAll());
+    return this.write(() => this.options.store.load());
+  }
+
+  stop(): void {
+    clearTimeout(this.timer);
+    this.stopListening?.();
+    this.stopListening = undefined;
+  }
+
+  /** Resolves once the message is stored. If it rejects, the message was not queued. */
+  add({ taskId, body, photo }: NewMessage): Promise<void> {
+    const { store, newId } = this.options;
+    return this.write(async () => {
+      const id = newId();
+      const message: Outgoing = {
+        id,
+        taskId,
+        queuedAtMs: this.nextQueuedAtMs(),
+        body: body || null,
+        photo: photo ? { id, width: photo.width, height: photo.height } : null,
+        refusal: null,
+      };
+      if (photo) await store.savePhoto(id, photo.bytes);
+      await store.save(message);
+      return [...this.messages, message];
+    });
+  }
+
+  /** Puts a refused message at the back of the queue. */
+  retry(id: string): Promise<void> {
+    return this.amend(id, () => ({ refusal: null, queuedAtMs: this.nextQueuedAtMs() }));
+  }
+
+  discard(id: string): Promise<void> {
+    return this.write(async () => {
+      const message = this.messages.find((queued) => queued.id === id);
+      if (message) await this.options.store.remove(message);
+      return this.messages.filter((queued) => queued !== message);
+    });
+  }
+
+  private nextQueuedAtMs(): number {
+    return Math.max(this.client.session.nowMs(), (this.messages.at(-1)?.queuedAtMs ?? 0) + 1);
+  }
+
+  private amend(id: string, patch: () => Partial<Outgoing>): Promise<void> {
+    return this.write(async () => {
+      const known = this.messages.find((queued) => queued.id === id);
+      if (!known) return this.messages;
+      const amended = { ...known, ...patch() };
+      await this.options.store.save(amended);
+      return this.messages.map((queued) => (queued === known ? amended : queued));
+    });
+  }
+
+  /** Changes run one after another, and show only once they are stored. */
+  private write(change: () => Promise<Outgoing[]>): Promise<void> {
+    const written = this.lastWrite.then(async () => {
+      this.messages = (await change()).sort((a, b) => a.queuedAtMs - b.queuedAtMs);
+      if (this.stopListening) this.options.onChange?.(this.messages);
+      void this.sendAll();
+    });
+    this.lastWrite = written.catch(() => {});
+    return written;
+  }
+
+  private next(): Outgoing | undefined {
+    return this.stopListening && this.messages.find((message) => !message.refusal);
+  }
+
+  private async sendAll(): Promise<void> {
+    if (this.isSending) return;
+    this.isSending = true;
+    clearTimeout(this.timer);
+    try {
+      for (let message = this.next(); message; message = this.next()) {
+        await this.settle(message);
+        this.waits = 0;
+        this.serverFaults = 0;
+      }
+    } catch {
+      const delayMs = Math.min(LAST_RETRY_MS, FIRST_RETRY_MS * 2 ** this.waits++);
+      if (this.stopListening) this.timer = setTimeout(() => void this.sendAll(), delayMs);
+    } finally {
+      this.isSending = false;
+    }
+  }
+
+  /** Throws when the message has to wait, and everything behind it with it. */
+  private async settle(message: Outgoing): Promise<void> {
+    try {
+      const sent = await this.deliver(message);
+      if (this.stopListening) this.options.onSent?.(message.taskId, sent);
+    } catch (error) {
+      const { code, details } = isRefusal(error) ? error : new Refusal('internal');
+      const isPassing = isRefusal(error, 'offline', 'unavailable', 'rate_limited', 'unauthenticated');
+      const mayPass = code === 'internal' && ++this.serverFaults < MAX_SERVER_FAULTS;
+      if (isPassing || mayPass || !this.stopListening) throw error;
+      return this.amend(message.id, () => ({ refusal: { code, details } }));
+    }
+    return this.discard(message.id);
+  }
+
+  /** The message goes first, so that a photo which is already up, or is no longer wanted, is not uploaded. */
+  private async deliver({ id: messageId, taskId, body, photo }: Outgoing): Promise<Message> {
+    const { api } = this.client;
+    const send = (): Promise<Message> => api.sendMessage({ taskId, messageId, body, photoId: photo?.id });
+    return send().catch(async (error: unknown) => {
+      const bytes = photo && isRefusal(error, 'photo_missing') && (await this.options.store.loadPhoto(photo.id));
+      if (!photo || !bytes || !this.stopListening) throw error;
+      await api.uploadPhoto({ photoId: photo.id, bytes });
+      return send();
+    });
+  }
+}
