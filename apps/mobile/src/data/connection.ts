@@ -18,6 +18,10 @@ function refreshScreens(): void {
   void queryClient.invalidateQueries();
 }
 
+export function refreshStale(): void {
+  void queryClient.refetchQueries({ stale: true, type: 'active' }, { cancelRefetch: false });
+}
+
 /** Keeps the socket up, and polls while it is down. Returns the function that stops both. */
 export function stayConnected(): () => void {
   const { live } = client;
@@ -32,7 +36,7 @@ export function stayConnected(): () => void {
     onForegroundChange((isInFront) => {
       if (!isInFront) return;
       live.link.check();
-      void queryClient.refetchQueries({ stale: true, type: 'active' });
+      refreshStale();
     }),
   ];
   live.link.start();

@@ -19,6 +19,8 @@ interface SessionState {
 
 export const useSession = create<SessionState>(() => ({ isStarting: true, account: null }));
 
+const CACHE = 'cache';
+
 let stopFollowing: (() => void)[] = [];
 
 /** Where to store something of an account's on the device. Signing out erases all such keys. */
@@ -28,7 +30,7 @@ export function accountStorageKey(accountId: string, name: string): string {
 
 async function open({ token, account }: StoredSession): Promise<void> {
   client.session.token = token;
-  const stopSaving = await keepCacheOnDevice(accountStorageKey(account.id, 'cache'));
+  const stopSaving = await keepCacheOnDevice(accountStorageKey(account.id, CACHE));
   stopFollowing = [
     stopSaving,
     followFeed(account.id),
@@ -87,6 +89,11 @@ export async function endSession(): Promise<void> {
   await leaveSession();
   await storage.multiRemove((await storage.getAllKeys()).filter((key) => key.startsWith(prefix)));
   await heldFiles.removeStartingWith(prefix);
+}
+
+/** Erases the saved copies of the server's answers. Drafts and unsent messages stay. */
+export async function dropSavedState(): Promise<void> {
+  await storage.multiRemove((await storage.getAllKeys()).filter((key) => key.endsWith(accountStorageKey('', CACHE))));
 }
 
 client.session.onRejected = () => void endSession();

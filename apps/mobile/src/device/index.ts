@@ -1,5 +1,6 @@
 export { copyText } from './clipboard';
-export { onForegroundChange } from './foreground';
+export { onUncaughtError } from './crashes';
+export { isInForeground, onForegroundChange } from './foreground';
 export { canOpenSettings, dial, openContact, openDirections, openSettings } from './handOff';
 export { hideAppFromReaders } from './hideApp';
 export { newId } from './id';
@@ -17,3 +18,5 @@ export { storage } from './storage';
 export { ToastHost, toast } from './toast';
 export { tokenStore } from './tokenStore';
 export type { LocalNotification, LocationResult, Permission, ToastKind } from './types';
+export { AudioOutput, loadWebRtc, ring, routeCallAudio, VideoView } from './webrtc';
+export type { WebRtc } from './webrtc/types';

@@ -34,12 +34,12 @@ export async function askToNotify(): Promise<boolean> {
 }
 
 /** Never prompts. Resolves to whether it was shown, so that the caller can use a toast instead. */
-export async function notify({ title, body, taskId }: LocalNotification): Promise<boolean> {
+export async function notify({ title, body, href }: LocalNotification): Promise<boolean> {
   try {
     if (!(await Notifications.getPermissionsAsync()).granted) return false;
     await createChannel();
     await Notifications.scheduleNotificationAsync({
-      content: { title, body, data: { taskId } },
+      content: { title, body, data: { href } },
       trigger: Platform.OS === 'android' ? { channelId } : null,
     });
     return true;
@@ -49,12 +49,12 @@ export async function notify({ title, body, taskId }: LocalNotification): Promis
 }
 
 /** Also reports the tap that started the app. Returns a function that stops listening. */
-export function onNotificationTap(listener: (taskId: string) => void): () => void {
+export function onNotificationTap(listener: (href: string) => void): () => void {
   const report = (response: Notifications.NotificationResponse | null): void => {
-    const taskId = response?.notification.request.content.data?.taskId;
-    if (typeof taskId !== 'string') return;
+    const href = response?.notification.request.content.data?.href;
+    if (typeof href !== 'string') return;
     Notifications.clearLastNotificationResponse();
-    listener(taskId);
+    listener(href);
   };
   report(Notifications.getLastNotificationResponse());
   const subscription = Notifications.addNotificationResponseReceivedListener(report);

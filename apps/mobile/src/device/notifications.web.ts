@@ -1,20 +1,20 @@
 import type { LocalNotification } from './types';
 
 const supported = 'Notification' in window;
-const tapListeners = new Set<(taskId: string) => void>();
+const tapListeners = new Set<(href: string) => void>();
 
 export async function askToNotify(): Promise<boolean> {
   return supported && (await Notification.requestPermission()) === 'granted';
 }
 
-export async function notify({ title, body, taskId }: LocalNotification): Promise<boolean> {
+export async function notify({ title, body, href }: LocalNotification): Promise<boolean> {
   if (!supported || Notification.permission !== 'granted') return false;
   try {
     const notification = new Notification(title, { body });
     notification.onclick = (): void => {
       window.focus();
       notification.close();
-      if (taskId) for (const listener of tapListeners) listener(taskId);
+      for (const listener of tapListeners) listener(href);
     };
     return true;
   } catch {
@@ -23,7 +23,7 @@ export async function notify({ title, body, taskId }: LocalNotification): Promis
   }
 }
 
-export function onNotificationTap(listener: (taskId: string) => void): () => void {
+export function onNotificationTap(listener: (href: string) => void): () => void {
   tapListeners.add(listener);
   return () => void tapListeners.delete(listener);
 }

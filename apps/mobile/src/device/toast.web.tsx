@@ -4,6 +4,9 @@ import type { ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import type { ToastHostProps, ToastKind } from './types';
 
+/** A toast sits in the top bar, between Back and the button at the other end. */
+const BAR_BUTTON_WIDTH = 56;
+
 export function toast(title: string, kind: ToastKind = 'done'): void {
   burnt.toast({ title, preset: kind, duration: 3 });
 }
@@ -13,8 +16,22 @@ export function ToastHost({ dark }: ToastHostProps): ReactNode {
   return createPortal(
     <Toaster
       position="top-center"
+      offset={{ top: 6 }}
+      mobileOffset={{ top: 6, left: BAR_BUTTON_WIDTH, right: BAR_BUTTON_WIDTH }}
       theme={dark ? 'dark' : 'light'}
-      toastOptions={{ style: { borderRadius: 12, fontSize: 14, pointerEvents: 'none' } }}
+      toastOptions={{
+        style: {
+          borderRadius: 12,
+          fontSize: 14,
+          padding: 12,
+          width: 'fit-content',
+          maxWidth: `calc(100vw - ${2 * BAR_BUTTON_WIDTH}px)`,
+          left: 0,
+          right: 0,
+          marginInline: 'auto',
+          pointerEvents: 'none',
+        },
+      }}
     />,
     document.body,
   );

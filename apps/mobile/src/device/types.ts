@@ -4,7 +4,8 @@ export type Permission = 'granted' | 'denied' | 'undetermined';
 
 export type LocationResult = { ok: true; position: LatLng } | { ok: false; reason: 'denied' | 'unavailable' };
 
-export type LocalNotification = { title: string; body?: string; taskId?: string };
+/** `href` is the route that a tap opens. */
+export type LocalNotification = { title: string; body?: string; href: string };
 
 export type ToastKind = 'done' | 'error' | 'none';
 

@@ -26,6 +26,7 @@ export type TextFieldProps = FieldText &
     icon?: IconName;
     /** Such as a currency sign. */
     prefix?: string;
+    leading?: ReactNode;
     trailing?: ReactNode;
     /** Shows a counter. Text past the limit is kept, so that a long paste loses nothing. */
     limit?: number;
@@ -33,7 +34,8 @@ export type TextFieldProps = FieldText &
   };
 
 export function TextField(props: TextFieldProps): ReactNode {
-  const { label, hideLabel, optional, hint, error, icon, prefix, trailing, limit, onFocus, onBlur, ...input } = props;
+  const { label, hideLabel, optional, hint, error, icon, prefix, leading, trailing, limit, onFocus, onBlur, ...input } =
+    props;
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
   const used = input.value.length;
@@ -46,6 +48,7 @@ export function TextField(props: TextFieldProps): ReactNode {
   return (
     <Field {...{ label, hideLabel, optional, hint, error, counter }}>
       <Row gap="sm" style={[inputFrame(colors, focused, Boolean(error)), styles.box, trailing ? styles.tight : null]}>
+        {leading}
         {icon ? <Icon name={icon} color="muted" /> : null}
         {prefix ? <Text color="muted">{prefix}</Text> : null}
         <TextInput

@@ -103,7 +103,6 @@ export const family = {
   relationExample: 'Father, aunt, neighbour…',
   phoneHint: 'A partner sees it only while doing a task for them.',
   save: 'Save',
-  saved: 'Saved',
   remove: 'Delete {{name}}',
   removeTitle: 'Delete {{name}}?',
   removeDetail: 'Tasks you have booked for them stay as they are.',

@@ -76,6 +76,7 @@ export const feed = {
     completed: 'Task completed',
     message: 'New message',
     incoming_call: 'Video call',
+    missed_call: 'Missed video call',
     offer: 'New offer: {{amount}} in {{locality}}',
     approved: 'Your request was approved. You can book it now',
     rejected: 'We can’t take on your request',
@@ -104,5 +105,7 @@ export const feed = {
 export const crash = {
   title: 'Something went wrong',
   detail: 'Sorry about that. Your tasks and payments are safe.',
+  notFoundTitle: 'Nothing here',
+  notFound: 'That link is mistyped or out of date.',
   restart: 'Back to Home',
 } as const;

@@ -1,2 +1,2 @@
-export { PlainStack as default } from '@/features/shell/PlainStack';
+export { CustomerStack as default } from '@/features/shell/CustomerStack';
 export const unstable_settings = { anchor: '(tabs)' };

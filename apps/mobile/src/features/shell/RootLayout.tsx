@@ -3,7 +3,10 @@ import { Stack } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { queryClient } from '@/data/queryClient';
 import { resumeSession, suspendSession, useSession } from '@/data/session';
+import { onUncaughtError } from '@/device';
 import { AppShell } from '@/ui';
+import { FeedNotifier } from '../feed/FeedNotifier';
+import { reportCrash } from './crashes';
 
 /** Lets each kind of account reach its own screens only. */
 function Routes(): ReactNode {
@@ -13,11 +16,11 @@ function Routes(): ReactNode {
   const isPartner = account?.role === 'partner';
   return (
     <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={isCustomer && account.profile !== null}>
-        <Stack.Screen name="(customer)" />
-      </Stack.Protected>
       <Stack.Protected guard={isPartner}>
         <Stack.Screen name="partner" />
+      </Stack.Protected>
+      <Stack.Protected guard={isPartner || (isCustomer && account.profile !== null)}>
+        <Stack.Screen name="(customer)" />
       </Stack.Protected>
       <Stack.Protected guard={isCustomer && account.profile === null}>
         <Stack.Screen name="profile-setup" />
@@ -33,6 +36,8 @@ function Routes(): ReactNode {
 }
 
 export function RootLayout(): ReactNode {
+  const role = useSession((session) => session.account?.role);
+  useEffect(() => onUncaughtError(reportCrash), []);
   useEffect(() => {
     void resumeSession();
     return suspendSession;
@@ -42,6 +47,7 @@ export function RootLayout(): ReactNode {
     <QueryClientProvider client={queryClient}>
       <AppShell>
         <Routes />
+        {role ? <FeedNotifier role={role} /> : null}
       </AppShell>
     </QueryClientProvider>
   );

@@ -1,0 +1,1 @@
+export { AddIdentifierScreen as default } from '@/features/account/AddIdentifierScreen';

@@ -1,0 +1,78 @@
+import type { PartnerCard, ProfileInput } from '@errand/contract';
+import { t } from '@errand/messages';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { DemoSwitch } from '@/components/DemoSwitch';
+import { PartnerAvatar } from '@/components/PartnerAvatar';
+import { SupportContact } from '@/components/SupportContact';
+import { useSession } from '@/data/session';
+import { Avatar, Column, Divider, ListRow, Screen } from '@/ui';
+import { DeleteAccountRow, SignOutRow } from './LeaveRows';
+import { useMissingMethod } from './missingMethod';
+
+function CustomerHeader({ profile }: { profile: ProfileInput }): ReactNode {
+  return (
+    <ListRow
+      leading={<Avatar name={profile.name} size={56} />}
+      title={profile.name}
+      detail={profile.businessName ?? t('account.editProfile')}
+      label={t('account.editProfile')}
+      onPress={() => router.push('/profile')}
+    />
+  );
+}
+
+function PartnerHeader({ partner }: { partner: PartnerCard }): ReactNode {
+  const rating =
+    partner.ratingAvg === null
+      ? t('account.partnerUnrated')
+      : t('account.partnerRating', { average: partner.ratingAvg.toFixed(1), count: partner.ratingCount });
+  return <ListRow leading={<PartnerAvatar partner={partner} size={56} />} title={partner.name} detail={rating} />;
+}
+
+const methodIcons = { phone: 'phone', email: 'mail' } as const;
+
+export function AccountScreen(): ReactNode {
+  const account = useSession((session) => session.account);
+  const missing = useMissingMethod();
+  if (!account) return null;
+  const isCustomer = account.role === 'customer';
+  return (
+    <Screen title={t('account.title')} gap="lg">
+      {isCustomer && account.profile ? <CustomerHeader profile={account.profile} /> : null}
+      {!isCustomer && account.partner ? <PartnerHeader partner={account.partner} /> : null}
+      <DemoSwitch />
+      <Column gap="none">
+        {(['phone', 'email'] as const).map((method) => {
+          const value = account[method];
+          return value ? (
+            <ListRow key={method} icon={methodIcons[method]} title={t(`signIn.identifier.${method}`)} detail={value} />
+          ) : null;
+        })}
+        {missing ? (
+          <ListRow
+            icon={methodIcons[missing]}
+            tint="accent"
+            title={t(`account.add.${missing}`)}
+            detail={t('account.addDetail')}
+            onPress={() => router.push('/add-identifier')}
+          />
+        ) : null}
+        {isCustomer ? (
+          <ListRow
+            icon="users"
+            title={t('family.title')}
+            detail={t('account.familyDetail')}
+            onPress={() => router.push('/family')}
+          />
+        ) : null}
+        <SupportContact />
+      </Column>
+      <Divider />
+      <Column gap="none">
+        <SignOutRow />
+        {isCustomer ? <DeleteAccountRow /> : null}
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { t } from '@errand/messages';
+import type { ReactNode } from 'react';
+import { useSignOut } from '@/data/signIn';
+import { Button, Screen } from '@/ui';
+import { ProfileFields, useProfileForm } from './ProfileFields';
+
+export function ProfileSetupScreen(): ReactNode {
+  const profile = useProfileForm();
+  const signOut = useSignOut();
+  return (
+    <Screen
+      title={t('profile.setupTitle')}
+      subtitle={t('profile.setupDetail')}
+      footer={<Button label={t('profile.finish')} busy={profile.save.isPending} onPress={profile.submit} />}
+    >
+      <ProfileFields {...profile} />
+      <Button label={t('account.signOut')} variant="plain" compact busy={signOut.isPending} onPress={signOut.mutate} />
+    </Screen>
+  );
+}

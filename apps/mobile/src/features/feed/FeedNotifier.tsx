@@ -1,0 +1,37 @@
+import type { Role } from '@errand/domain';
+import { t } from '@errand/messages';
+import { router, usePathname } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { nowMs } from '@/data/client';
+import { cacheFeedItem, isOwnAction } from '@/data/feed';
+import { useFeedEvents } from '@/data/feedEvents';
+import { askToNotify, isInForeground, notify, onNotificationTap, toast } from '@/device';
+import { describeEvent, destinationOf } from './describeEvent';
+
+/** Keeps the feed up to date, and tells the person what they would otherwise miss. Mounted once. */
+export function FeedNotifier({ role }: { role: Role }): ReactNode {
+  const pathname = usePathname();
+
+  useFeedEvents(async (item) => {
+    cacheFeedItem(item);
+    const { event } = item;
+    // With a booking just made there is something to be told about, so the question explains itself.
+    if (event.type === 'booked') void askToNotify();
+
+    const news = describeEvent(item, role);
+    if (news === null || isOwnAction(event, role)) return;
+    if (event.type === 'offer' && Date.parse(event.offer.expiresAt) <= nowMs()) return;
+
+    const href = destinationOf(item, role);
+    const isOnScreen = href.includes(item.taskId) ? pathname.startsWith(href) : pathname === href;
+    // A call rings over whatever screen is open.
+    if (isInForeground() && (isOnScreen || event.type === 'incoming_call')) return;
+
+    const category = t(`category.${item.category}`);
+    const isShown = await notify({ title: news, body: category, href });
+    if (!isShown) toast(t('feed.toast', { category, news }), 'none');
+  });
+
+  useEffect(() => onNotificationTap((href) => router.navigate(href)), []);
+  return null;
+}

@@ -1,0 +1,39 @@
+import { type Category, categories } from '@errand/domain';
+import { t } from '@errand/messages';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { categoryIcons } from '@/components/categoryIcons';
+import { Card, Column, Icon, Row, space, Text } from '@/ui';
+
+function Tile({ category }: { category: Category }): ReactNode {
+  const name = t(`category.${category}`);
+  const example = t(`home.examples.${category}`);
+  return (
+    <Card
+      tint={category}
+      label={`${name}, ${example}`}
+      onPress={() => router.push(`/book?category=${category}`)}
+      style={{ flexBasis: '40%', flexGrow: 1, padding: space.md }}
+    >
+      <Icon name={categoryIcons[category]} tint={category} size={28} />
+      <Column gap="none">
+        <Text variant="secondary" bold>
+          {name}
+        </Text>
+        <Text variant="caption" color="muted">
+          {example}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+export function CategoryTiles(): ReactNode {
+  return (
+    <Row wrap gap="sm" align="stretch">
+      {categories.map((category) => (
+        <Tile key={category} category={category} />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,18 @@
+import { isRefusal } from '@errand/contract';
+import { t } from '@errand/messages';
+import type { ComponentProps, ReactNode } from 'react';
+import { ErrorNotice } from '@/components/ErrorNotice';
+import { Notice } from '@/ui';
+
+export function SignInFailure({ error, onRetry }: ComponentProps<typeof ErrorNotice>): ReactNode {
+  if (!isRefusal(error, 'offline', 'unavailable', 'internal')) return <ErrorNotice error={error} />;
+  return (
+    <Notice
+      tone="danger"
+      icon="wifi-off"
+      title={t('signIn.unreachable')}
+      message={t('signIn.unreachableDetail')}
+      action={onRetry && { label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}
