@@ -33,6 +33,8 @@ export const PaymentView = z.object({
   amountMinor: AmountMinor,
   /** `authorized`: confirmed by the customer, with the provider's answer pending. A refund goes from `created` to `refunded`. */
   status: z.enum(paymentStatuses),
+  /** Whether its capture paid for anything. One that came too late did not, and is refunded. */
+  isApplied: z.boolean(),
   extraId: Id.nullable(),
   /** The provider's order, for its confirmation screen. */
   orderId: z.string().nullable(),

@@ -48,6 +48,7 @@ function customerPart(task: TaskRecord, role: Role): TaskView['forCustomer'] {
       kind: payment.kind,
       amountMinor: payment.amount_minor,
       status: payment.status,
+      isApplied: payment.is_applied,
       extraId: payment.kind === 'extra' ? payment.pays_for : null,
       orderId: payment.order_id,
       heldUntil: localOrNull(task, payment.held_until),
