@@ -1,4 +1,5 @@
 import { account, family, profile, signIn } from './account';
+import { booking, payment } from './booking';
 import { call } from './call';
 import { chat, photos } from './chat';
 import { category, common, field, mail, status } from './common';
@@ -10,6 +11,8 @@ import { rating, receipt, tracking } from './tracking';
 import { ui } from './ui';
 
 export const en = {
+  booking,
+  payment,
   call,
   account,
   category,

@@ -1,0 +1,1 @@
+export { DescribeScreen as default } from '@/features/booking/describe/DescribeScreen';

@@ -1,0 +1,1 @@
+export { BookingEntry as default } from '@/features/booking/BookingEntry';

@@ -1,0 +1,93 @@
+import { DraftInput, isRefusal } from '@errand/contract';
+import { MAX_STOPS } from '@errand/domain';
+import { formatKm, formatMinutes, t } from '@errand/messages';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { AreaMap } from '@/components/AreaMap';
+import { ErrorNotice } from '@/components/ErrorNotice';
+import { useAreas } from '@/data/areas';
+import { currentDraft, type DraftStop, editDraft, updateDraft } from '@/data/bookingDraft';
+import { useRoutePreview } from '@/data/planning';
+import { newId } from '@/device';
+import { Column, Icon, Notice, Row, Text } from '@/ui';
+import { ContinueButton, type StepProps, StepScreen, useGoOn, WithDraft } from '../StepScreen';
+import { AddStop } from './AddStop';
+import { StopCard } from './StopCard';
+import { moveStop, type Spot, toPins } from './stops';
+
+function Locations({ draft }: StepProps): ReactNode {
+  const { taskId, stops } = draft;
+  const goOn = useGoOn('locations');
+  const { data: route, error, isLoading, refetch } = useRoutePreview(stops);
+  const firstArea = useAreas().data?.[0];
+  const areaId = route?.areaId ?? firstArea?.id;
+  const outsideIndex = isRefusal(error, 'outside_area') ? Number(error.details.stopIndex) : null;
+  const pins = useMemo(() => toPins(stops), [stops]);
+
+  useEffect(() => route && updateDraft(taskId, { travelMinutes: route.travelMinutes }), [taskId, route]);
+
+  function setStops(changed: DraftStop[]): void {
+    editDraft(taskId, { stops: changed });
+  }
+
+  // The current location can take seconds to arrive, and the stops may have changed meanwhile.
+  function add(spot: Spot): void {
+    const present = currentDraft(taskId)?.stops ?? [];
+    if (present.length < MAX_STOPS) setStops([...present, { ...spot, key: newId(), note: '' }]);
+  }
+
+  function obstacle(): string | null {
+    if (stops.length === 0) return t('booking.locations.needStop');
+    return outsideIndex === null ? null : t('booking.locations.removeOutside', { number: outsideIndex + 1 });
+  }
+
+  const footer = (
+    <>
+      {outsideIndex === null ? <ErrorNotice error={error} onRetry={refetch} /> : null}
+      {route && stops.length > 1 ? (
+        <Row gap="sm" justify="center" aria-live="polite">
+          <Icon name="route" color="accent" size={18} />
+          <Text variant="secondary" bold tabular>
+            {t('booking.locations.route', {
+              distance: formatKm(route.distanceKm),
+              duration: formatMinutes(route.travelMinutes),
+            })}
+          </Text>
+        </Row>
+      ) : null}
+      <ContinueButton
+        busy={isLoading}
+        disabled={!(route || isLoading) || !DraftInput.shape.stops.safeParse(stops).success}
+        disabledReason={obstacle()}
+        onPress={goOn}
+      />
+    </>
+  );
+  return (
+    <StepScreen draft={draft} step="locations" footer={footer}>
+      {stops.length < MAX_STOPS ? (
+        <AddStop areaId={areaId} stops={stops} onAdd={add} />
+      ) : (
+        <Notice message={t('booking.locations.full', { max: MAX_STOPS })} />
+      )}
+      <Column>
+        {stops.map((stop, index) => (
+          <StopCard
+            key={stop.key}
+            stop={stop}
+            index={index}
+            count={stops.length}
+            isOutside={index === outsideIndex}
+            onNote={(note) => setStops(stops.map((each) => (each === stop ? { ...stop, note } : each)))}
+            onMove={(toIndex) => setStops(moveStop(stops, index, toIndex))}
+            onRemove={() => setStops(stops.filter((each) => each !== stop))}
+          />
+        ))}
+        <AreaMap height={220} areaId={areaId} stops={pins} />
+      </Column>
+    </StepScreen>
+  );
+}
+
+export function LocationsScreen(): ReactNode {
+  return <WithDraft step={Locations} />;
+}
