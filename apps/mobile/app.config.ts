@@ -3,6 +3,30 @@ import type { ExpoConfig } from 'expo/config';
 const appId = process.env.ERRAND_APP_ID ?? 'app.errandbooking';
 const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
 const brandColor = '#0B6E5F';
+const cameraPermission = 'The camera takes photos for a task or its chat, and shows your video on a call.';
+const microphonePermission = 'The microphone lets the other person hear you on a call.';
+
+/** The notifications library links a push client, install tracking and each launcher's badges. The app uses none. */
+const pushAndBadgePermissions = [
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
 
 const config: ExpoConfig = {
   name: 'Errand Booking',
@@ -28,6 +52,7 @@ const config: ExpoConfig = {
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
+      ...pushAndBadgePermissions,
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
@@ -48,10 +73,12 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'The camera takes photos for a task or its chat, and shows your video on a call.',
+        cameraPermission,
+        microphonePermission,
         photosPermission: 'You choose which of your photos to add to a task or its chat.',
       },
     ],
+    ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
     ['expo-notifications', { icon: './assets/notification.png', color: brandColor }],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
   ],

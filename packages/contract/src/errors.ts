@@ -57,6 +57,8 @@ export const errorStatus = {
   feedback_closed: 409,
   already_rated: 409,
   already_tipped: 409,
+  calls_disabled: 403,
+  call_limit_reached: 429,
 
   chat_closed: 409,
   message_id_reused: 422,

@@ -17,7 +17,7 @@ export function useFeedEvents(onItem: (item: FeedItem) => void): void {
 }
 
 /** These say nothing new about a task that the account holds. */
-const ASIDES: FeedItem['event']['type'][] = ['offer', 'offer_closed', 'message', 'incoming_call'];
+const ASIDES: FeedItem['event']['type'][] = ['offer', 'offer_closed', 'message', 'incoming_call', 'missed_call'];
 
 export function followFeed(userId: string): () => void {
   return client.live.follow('feed', userId, {

@@ -24,7 +24,7 @@ export { TabBar, tabOptions } from './TabBar';
 export { Text } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
 export { Touchable } from './Touchable';
-export { useTheme } from './theme';
+export { AlwaysDark, useTheme } from './theme';
 export { Checkbox, Stepper, SwitchRow } from './toggles';
 export { type ColorName, floatingShadow, radius, size, space, type TintName, type Tone, themes } from './tokens';
 export { CLOSE_UP_ZOOM, ZoomableImage } from './ZoomableImage';

@@ -7,6 +7,12 @@ function freshPhone() {
     tapListeners: new Set(),
     locationAllowed: true,
     cameraAllowed: true,
+    microphoneAllowed: true,
+    /** The camera and microphone tracks that are open. */
+    capturing: new Set(),
+    isRinging: false,
+    isOnLoudspeaker: false,
+    cameraAllowed: true,
     position: { lat: 12.97, lng: 77.59 },
     positionWatchers: new Set(),
     files: new Map(),

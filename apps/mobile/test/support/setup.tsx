@@ -17,6 +17,9 @@ jest.mock('expo-image-picker', () => require('./photoModules').imagePicker);
 jest.mock('expo-image-manipulator', () => require('./photoModules').imageManipulator);
 jest.mock('expo-file-system', () => require('./photoModules').fileSystem);
 jest.mock('burnt', () => require('./nativeModules').burnt);
+jest.mock('react-native-webrtc', () => require('./webrtc').webrtc);
+jest.mock('react-native-incall-manager', () => require('./webrtc').inCallManager);
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: () => {} }));
 jest.mock('react-native-maps', () => require('./nativeModules').maps);
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -25,5 +28,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 beforeEach(async () => {
   require('./phone').resetPhone();
+  require('./webrtc').installCallModules(true);
   await require('@react-native-async-storage/async-storage').clear();
 });

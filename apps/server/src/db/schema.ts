@@ -1,7 +1,8 @@
 import type { AccountTables } from './tables/accounts';
 import type { AreaTables } from './tables/areas';
+import type { CallTables } from './tables/calls';
 import type { MoneyTables } from './tables/money';
 import type { PlaceTables } from './tables/places';
 import type { TaskTables } from './tables/tasks';
 
-export interface Tables extends AreaTables, PlaceTables, AccountTables, TaskTables, MoneyTables {}
+export interface Tables extends AreaTables, PlaceTables, AccountTables, TaskTables, MoneyTables, CallTables {}

@@ -1,4 +1,4 @@
-import type { AppConfig } from '@errand/contract';
+import type { AppConfig, IceServer } from '@errand/contract';
 import type { Logger } from 'pino';
 import type { Db } from '../db/database';
 import type { AreaDirectory } from '../geography/area-directory';
@@ -14,6 +14,8 @@ export interface Settings extends Pick<AppConfig, 'supportContact' | 'tiles' | '
   secret: string;
   /** How many proxies stand in front, whose X-Forwarded-For is believed. */
   proxyHops: number;
+  /** STUN servers for calls. Without any, a call connects only where the two devices reach each other directly. */
+  iceServers?: IceServer[];
   /** The built web app. */
   webRoot: string | null;
 }

@@ -1,5 +1,5 @@
 import { type FeedEvent, Refusal } from '@errand/contract';
-import { canMove, endedStatuses, isAmong, lifecycle, type Move } from '@errand/domain';
+import { canMove, endedStatuses, heldStatuses, isAmong, lifecycle, type Move } from '@errand/domain';
 import { zonedIso } from '@errand/domain/schedule';
 import type { Selectable } from 'kysely';
 import type { Tables } from '../db/schema';
@@ -7,6 +7,7 @@ import { type AnalyticsName, logAnalytics } from '../events/analytics';
 import type { Work } from '../events/work';
 import { topics } from '../providers/bus';
 import type { Actor } from '../runtime/actor';
+import { closeCallOfTask } from './calls';
 import { authorise, loadTask, type TaskRecord } from './task-record';
 
 /** A locked task inside a transaction. Its own columns stay current; what hangs from it is as it was when locked. */
@@ -29,8 +30,7 @@ type Happening =
   | 'extra_requested'
   | 'extra_approved'
   | 'extra_declined'
-  | 'rated'
-  | 'anonymised';
+  | 'rated';
 
 /** Locks a task, and checks that it is the actor's own. */
 export async function lockTask(work: Work, taskId: string, actor: Actor | null): Promise<Change> {
@@ -78,6 +78,8 @@ export function assertCanMove({ task, actor }: Pick<Change, 'task' | 'actor'>, n
 export async function move(change: Change, name: Move, patch: TaskPatch = {}): Promise<void> {
   assertCanMove(change, name);
   const status = lifecycle[name].to;
+  const isLetGo = isAmong(change.task.status, heldStatuses) && !isAmong(status, heldStatuses);
+  if (isLetGo) await closeCallOfTask(change, change.task.id);
   await write(change, name, {
     due_at: null,
     ended_at: isAmong(status, endedStatuses) ? change.now : null,

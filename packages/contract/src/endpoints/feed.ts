@@ -7,7 +7,7 @@ import { Offer } from './dispatch';
 /** These hold no names or free text: the app words them, in its own language. */
 export const FeedEvent = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['booked', 'assigned', 'given_back', 'en_route', 'on_task', 'completed']) }),
-  z.object({ type: z.enum(['message', 'incoming_call']) }),
+  z.object({ type: z.enum(['message', 'incoming_call', 'missed_call']) }),
   z.object({ type: z.literal('offer'), offer: Offer }),
   /** Takes an offer off the screen, and is not shown itself. */
   z.object({ type: z.literal('offer_closed') }),

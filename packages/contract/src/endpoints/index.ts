@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { accountEndpoints } from './accounts';
 import { areaEndpoints } from './areas';
 import { bookingEndpoints } from './booking';
+import { callEndpoints } from './calls';
 import { dispatchEndpoints } from './dispatch';
 import { earningsEndpoints } from './earnings';
 import { feedEndpoints } from './feed';
@@ -14,6 +15,7 @@ export * from './accounts';
 export * from './areas';
 export * from './booking';
 export * from './chat';
+export * from './calls';
 export * from './dispatch';
 export * from './earnings';
 export * from './feed';
@@ -31,6 +33,7 @@ export const endpoints = {
   ...paymentEndpoints,
   ...dispatchEndpoints,
   ...fulfilmentEndpoints,
+  ...callEndpoints,
   ...earningsEndpoints,
   ...feedEndpoints,
   ...reviewEndpoints,

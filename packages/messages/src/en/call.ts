@@ -1,3 +1,76 @@
+const ended = 'Call ended';
+
 export const call = {
   start: 'Video call',
+  startNow: 'Start video call',
+  again: 'Call again',
+  retryAudio: 'Try with audio only',
+  chat: 'Chat instead',
+  done: 'Done',
+  openSettings: 'Open settings',
+  yourPartner: 'Your partner',
+  yourCustomer: 'Your customer',
+
+  incoming: 'Incoming video call',
+  about: '{{category}} · {{locality}}',
+  answer: 'Answer',
+  decline: 'Decline',
+
+  mute: 'Mute',
+  unmute: 'Unmute',
+  end: 'End call',
+  endCaption: 'End',
+  videoOf: 'Video of {{name}}',
+  ownVideo: 'Your own video',
+  otherMuted: 'Muted',
+  otherCameraOff: 'Camera off',
+  testStream: 'Test stream',
+  testStreamDetail: 'A demo picture. Nobody sees or hears you.',
+
+  camera: {
+    caption: 'Camera',
+    turnOn: 'Turn camera on',
+    turnOff: 'Turn camera off',
+    flipCaption: 'Flip',
+    flip: 'Flip camera',
+    audioOnly: 'You’re on audio only',
+    refused: 'To be seen too, allow the camera in Settings.',
+    refusedInBrowser: 'To be seen too, allow the camera from the icon beside this page’s address.',
+    missing: 'The camera didn’t start. Another app may be using it.',
+  },
+
+  phase: {
+    starting: 'Starting…',
+    calling: 'Calling…',
+    connecting: 'Connecting…',
+    reconnecting: 'Reconnecting…',
+  },
+
+  outcome: {
+    hung_up: ended,
+    cancelled: ended,
+    abandoned: ended,
+    task_ended: ended,
+    declined: 'Call declined',
+    missed: 'No answer',
+    failed: 'The call couldn’t connect',
+    moved: 'The call moved to your other device',
+    refused: 'The call can’t be made',
+    unsupported: 'Calls aren’t available here',
+    microphone_refused: 'Calls need your microphone',
+    microphone_missing: 'Your microphone didn’t start',
+  },
+
+  why: {
+    declined: 'They can’t talk right now. A message will reach them.',
+    missed: 'They’ll see that you called.',
+    failed: 'The signal may be too weak for video. Audio needs much less.',
+    task_ended: 'The task is no longer under way.',
+    notHeld: 'You can call while a partner is on the task.',
+    unsupported: 'Calls need a development build of the app. Expo Go can’t make them.',
+    unsupportedInBrowser: 'Calls need a recent browser and an address that starts with https.',
+    microphone_refused: 'Allow the microphone in Settings, then try again.',
+    microphoneRefusedInBrowser: 'Select the icon beside this page’s address, allow the microphone, then try again.',
+    microphone_missing: 'Check that one is connected and that no other app is using it.',
+  },
 } as const;

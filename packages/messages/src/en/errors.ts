@@ -56,6 +56,8 @@ export const errors = {
   feedback_closed: 'A task can be rated and tipped for 7 days after it is completed.',
   already_rated: 'You have already rated this task.',
   already_tipped: 'You have already tipped for this task.',
+  calls_disabled: 'Video calls are switched off for now. You can still chat.',
+  call_limit_reached: 'This call has reconnected too often. End it and call again.',
 
   chat_closed: 'Messages can be sent only while a partner has the task.',
   message_id_reused: 'That id already belongs to a different message.',

@@ -5,6 +5,7 @@ import { queryClient } from '@/data/queryClient';
 import { resumeSession, suspendSession, useSession } from '@/data/session';
 import { onUncaughtError } from '@/device';
 import { AppShell } from '@/ui';
+import { IncomingCall } from '../call/IncomingCall';
 import { FeedNotifier } from '../feed/FeedNotifier';
 import { reportCrash } from './crashes';
 
@@ -48,6 +49,7 @@ export function RootLayout(): ReactNode {
       <AppShell>
         <Routes />
         {role ? <FeedNotifier role={role} /> : null}
+        {role === 'customer' || role === 'partner' ? <IncomingCall /> : null}
       </AppShell>
     </QueryClientProvider>
   );

@@ -3,6 +3,7 @@ import { places } from './0002-places';
 import { accounts } from './0003-accounts';
 import { tasks } from './0004-tasks';
 import { money } from './0005-money';
+import { calls } from './0007-calls';
 
 /** SQL for Postgres 15 and up, run in name order. A released migration is never edited: add another. */
 export const migrations: Record<string, string> = {
@@ -11,4 +12,5 @@ export const migrations: Record<string, string> = {
   '0003-accounts': accounts,
   '0004-tasks': tasks,
   '0005-money': money,
+  '0007-calls': calls,
 };
