@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { CallSignal, CallView } from './endpoints/calls';
+import { ChatUpdate } from './endpoints/chat';
 import { FeedItem } from './endpoints/feed';
 import type { ErrorCode } from './errors';
 import { Id, Point, Seq } from './fields';
@@ -12,6 +13,7 @@ export const CLOSE_UNAUTHENTICATED = 4401;
 /** What each kind of channel sends. A channel is named `kind:id`, with a task's id or, for the feed, the account's. */
 export const channelData = {
   task: TaskView,
+  chat: ChatUpdate,
   /** Named by the call's `meetingRef`. The signals are the other party's, and belong to `call.round`. */
   call: z.object({ call: CallView, signals: z.array(CallSignal) }),
   partner_location: z.object({ position: Position.nullable() }),

@@ -83,6 +83,11 @@ export function formatAreaDay(instant: string, nowMs: number): string {
   return dayAt(instant, areaOffsetMs(instant), nowMs);
 }
 
+/** The same, by this phone's calendar. */
+export function formatOwnDay(instant: string, nowMs: number): string {
+  return dayAt(instant, ownOffsetMs(instant), nowMs);
+}
+
 /** "8:30 pm", on this phone's clock. */
 export function formatOwnTime(epochMs: number): string {
   return timeFormat.format(epochMs - new Date(epochMs).getTimezoneOffset() * MINUTE_MS);

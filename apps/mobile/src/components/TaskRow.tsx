@@ -39,10 +39,11 @@ export function TaskRow({ task }: { task: TaskSummary }): ReactNode {
   const status = task.status === 'draft' && task.isApproved ? t('myTasks.approved') : t(`status.${task.status}`);
   const amount = formatMoney(task.amountMinor, task.currency);
   const when = whenOf(task);
+  const unread = task.unreadCount > 0 && t('chat.unread', { count: task.unreadCount });
   const about = task.description || task.locality;
   return (
     <Touchable
-      label={[category, status, when, amount, about].join(', ')}
+      label={[category, status, when, amount, about, unread].filter(Boolean).join(', ')}
       onPress={() => router.push(hrefOf(role, task))}
       style={{ flexDirection: 'row', gap: space.md, paddingVertical: space.md }}
     >
@@ -57,6 +58,7 @@ export function TaskRow({ task }: { task: TaskSummary }): ReactNode {
         </Text>
         <Row gap="sm" wrap>
           <Badge label={status} tone={tones[task.status]} />
+          {unread ? <Badge label={unread} tone="warning" icon="message-circle" /> : null}
           <Text variant="secondary" color="muted">
             {when}
           </Text>

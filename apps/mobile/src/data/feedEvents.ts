@@ -24,6 +24,7 @@ export function followFeed(userId: string): () => void {
     onEvent({ items, isGap }) {
       if (isGap) void queryClient.invalidateQueries();
       for (const item of items) {
+        if (item.event.type === 'message') refreshTaskLists();
         if (!ASIDES.includes(item.event.type)) {
           refreshTaskLists();
           void queryClient.invalidateQueries({ queryKey: taskKey(item.taskId) });

@@ -1,8 +1,16 @@
 import type { AccountTables } from './tables/accounts';
 import type { AreaTables } from './tables/areas';
 import type { CallTables } from './tables/calls';
+import type { ChatTables } from './tables/chat';
 import type { MoneyTables } from './tables/money';
 import type { PlaceTables } from './tables/places';
 import type { TaskTables } from './tables/tasks';
 
-export interface Tables extends AreaTables, PlaceTables, AccountTables, TaskTables, MoneyTables, CallTables {}
+export interface Tables
+  extends AreaTables,
+    PlaceTables,
+    AccountTables,
+    TaskTables,
+    MoneyTables,
+    ChatTables,
+    CallTables {}

@@ -16,6 +16,7 @@ export interface Bus {
 export const topics = {
   task: (taskId: string): string => `task:${taskId}`,
   call: (meetingRef: string): string => `call:${meetingRef}`,
+  chat: (taskId: string): string => `chat:${taskId}`,
   feed: (userId: string): string => `feed:${userId}`,
   position: (partnerId: string): string => `position:${partnerId}`,
   sessions: (userId: string): string => `sessions:${userId}`,

@@ -6,12 +6,15 @@ import type { PositionBook } from '../geography/position-book';
 import type { Bus } from '../providers/bus';
 import type { Clock } from '../providers/clock';
 import type { CodeSender } from '../providers/codes/code-sender';
+import type { FileStore } from '../providers/files/file-store';
 import type { LocalPaymentProvider } from '../providers/payment/local-provider';
 import type { Random } from '../providers/random';
 
 export interface Settings extends Pick<AppConfig, 'supportContact' | 'tiles' | 'demo'> {
   /** Signs tokens, and keys the hashes of codes and identifiers. */
   secret: string;
+  /** Holds photos, and the embedded database where that is used. */
+  dataDir: string;
   /** How many proxies stand in front, whose X-Forwarded-For is believed. */
   proxyHops: number;
   /** STUN servers for calls. Without any, a call connects only where the two devices reach each other directly. */
@@ -36,4 +39,5 @@ export interface Services extends Tools {
   bus: Bus;
   payments: LocalPaymentProvider;
   codes: CodeSender;
+  files: FileStore;
 }

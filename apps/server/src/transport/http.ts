@@ -1,5 +1,5 @@
 import { type Endpoint, endpoints, openApiDocument, Refusal, SERVER_TIME_HEADER } from '@errand/contract';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { errorCodes, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import { version } from '../../package.json';
 import type { Services } from '../runtime/services';
@@ -16,17 +16,35 @@ function addRoute(app: FastifyInstance, services: Services, gate: Gate, { name, 
   app.route({
     method: endpoint.method,
     url: endpoint.path,
+    bodyLimit: endpoint.upload?.maxBytes,
     async handler(request, reply) {
       reply.header('cache-control', 'no-store').header(SERVER_TIME_HEADER, services.clock.now().getTime());
       const actor = await gate(request, endpoint.access);
-      const fields = endpoint.method === 'GET' ? request.query : request.body;
+      const body = endpoint.upload ? { bytes: request.body ?? new Uint8Array() } : request.body;
+      const fields = endpoint.method === 'GET' ? request.query : body;
       const input = parseInput(endpoint.input, {
         ...(typeof fields === 'object' ? fields : null),
         ...(request.params as object),
       });
       const idempotencyKey = request.headers['idempotency-key']?.toString();
-      return handle(services, { input, actor, ip: request.ip, idempotencyKey });
+      const output = await handle(services, { input, actor, ip: request.ip, idempotencyKey });
+      if (endpoint.download) reply.type(endpoint.download).header('x-content-type-options', 'nosniff');
+      return output;
     },
+  });
+}
+
+/** In its own scope, the body is bytes whatever type it claims, and is read only once the caller has passed the gate. */
+function addUploadRoute(app: FastifyInstance, services: Services, gate: Gate, route: Route): void {
+  const { access, upload }: Endpoint = endpoints[route.name];
+  void app.register(async (scope) => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+    scope.addHook('onRequest', async (request) => void (await gate(request, access)));
+    scope.setErrorHandler((error) => {
+      throw upload && error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE ? upload.tooLarge() : error;
+    });
+    addRoute(scope, services, gate, route);
   });
 }
 
@@ -40,7 +58,8 @@ export function createHttpServer(services: Services, gate: Gate, routes: Route[]
 
   const unserved = Object.keys(endpoints).filter((name) => !routes.some((route) => route.name === name));
   if (unserved.length > 0) throw new Error(`The contract has endpoints with no route: ${unserved.join(', ')}`);
-  for (const route of routes) addRoute(app, services, gate, route);
+  for (const route of routes)
+    ('upload' in endpoints[route.name] ? addUploadRoute : addRoute)(app, services, gate, route);
 
   let openApi: object | undefined;
   app.get('/openapi.json', () => (openApi ??= openApiDocument(version)));

@@ -3,19 +3,21 @@ import { accountEndpoints } from './accounts';
 import { areaEndpoints } from './areas';
 import { bookingEndpoints } from './booking';
 import { callEndpoints } from './calls';
+import { chatEndpoints } from './chat';
 import { dispatchEndpoints } from './dispatch';
 import { earningsEndpoints } from './earnings';
 import { feedEndpoints } from './feed';
 import { fulfilmentEndpoints } from './fulfilment';
 import { paymentEndpoints } from './payments';
+import { photoEndpoints } from './photos';
 import { platformEndpoints } from './platform';
 import { reviewEndpoints } from './review';
 
 export * from './accounts';
 export * from './areas';
 export * from './booking';
-export * from './chat';
 export * from './calls';
+export * from './chat';
 export * from './dispatch';
 export * from './earnings';
 export * from './feed';
@@ -34,6 +36,8 @@ export const endpoints = {
   ...dispatchEndpoints,
   ...fulfilmentEndpoints,
   ...callEndpoints,
+  ...chatEndpoints,
+  ...photoEndpoints,
   ...earningsEndpoints,
   ...feedEndpoints,
   ...reviewEndpoints,

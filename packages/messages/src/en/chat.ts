@@ -1,6 +1,8 @@
 export const chat = {
   title: 'Chat',
   messages: 'Messages',
+  unread_one: '1 new message',
+  unread_other: '{{count}} new messages',
   field: 'Message',
   send: 'Send',
   sending: 'sending…',
@@ -24,7 +26,7 @@ export const chat = {
   ended: 'This task has ended, so the chat is read-only.',
   goneTitle: 'This chat has closed',
   gone: 'A chat is open only while the task is yours.',
-  back: 'Go back',
+  home: 'Go to Home',
   notStored: 'This device couldn’t save your message. Free up some space and try again.',
   quickReplies: {
     customer: {

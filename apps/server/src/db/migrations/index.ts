@@ -3,6 +3,7 @@ import { places } from './0002-places';
 import { accounts } from './0003-accounts';
 import { tasks } from './0004-tasks';
 import { money } from './0005-money';
+import { chatAndPhotos } from './0006-chat-and-photos';
 import { calls } from './0007-calls';
 
 /** SQL for Postgres 15 and up, run in name order. A released migration is never edited: add another. */
@@ -12,5 +13,6 @@ export const migrations: Record<string, string> = {
   '0003-accounts': accounts,
   '0004-tasks': tasks,
   '0005-money': money,
+  '0006-chat-and-photos': chatAndPhotos,
   '0007-calls': calls,
 };

@@ -1,0 +1,90 @@
+import { isRefusal, type TaskView } from '@errand/contract';
+import { endedStatuses, heldStatuses, isAmong } from '@errand/domain';
+import { t } from '@errand/messages';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { CallButton } from '@/components/CallButton';
+import { ErrorNotice } from '@/components/ErrorNotice';
+import { OfflineBadge } from '@/components/OfflineBadge';
+import { useChat } from '@/data/chat';
+import { useOutgoing } from '@/data/outbox';
+import { useSession } from '@/data/session';
+import { useTask } from '@/data/tasks';
+import { EmptyState, Notice, Row, Screen, SkeletonRows, space } from '@/ui';
+import { Composer } from './Composer';
+import { chatRows } from './chatRows';
+import { MessageList } from './MessageList';
+
+function closedNote(task: TaskView | undefined, isGone: boolean): string | null {
+  if (isGone) return t('chat.gone');
+  if (!task) return null;
+  return t(isAmong(task.status, endedStatuses) ? 'chat.ended' : 'chat.notOpenYet');
+}
+
+export function ChatScreen(): ReactNode {
+  const { taskId } = useLocalSearchParams<{ taskId: string }>();
+  const side = useSession(({ account }) => (account?.role === 'partner' ? 'partner' : 'customer'));
+  const { data: task, error: taskError } = useTask(taskId);
+  const { data: chat, error, refetch } = useChat(taskId);
+  const outgoing = useOutgoing(taskId);
+
+  const isGone = chat === null || isRefusal(taskError, 'not_found', 'invalid_request');
+  const canSend = !isGone && task !== undefined && isAmong(task.status, heldStatuses);
+  const partnerName = task?.partner?.name;
+  const customerName = side === 'partner' ? (task?.forPartner?.customer?.name ?? t('chat.customer')) : null;
+  const otherName = customerName ?? partnerName;
+  const messages = isGone ? undefined : chat?.messages;
+  const rows = useMemo(
+    () => chatRows(messages ?? [], outgoing, side, partnerName),
+    [messages, outgoing, side, partnerName],
+  );
+
+  function content(): ReactNode {
+    if (rows.length > 0) {
+      const { seq = 0, unreadCount = 0, hasOlder = false } = chat ?? {};
+      return <MessageList {...{ taskId, rows, seq, unreadCount, hasOlder, customerName, canSend }} />;
+    }
+    if (isGone) {
+      const action = { label: t('chat.home'), onPress: () => router.dismissTo(side === 'partner' ? '/partner' : '/') };
+      return (
+        <EmptyState icon="lock" tint="neutral" title={t('chat.goneTitle')} message={t('chat.gone')} action={action} />
+      );
+    }
+    if (!chat) {
+      return (
+        <View style={{ padding: space.lg }}>
+          {error ? <ErrorNotice error={error} onRetry={refetch} /> : <SkeletonRows />}
+        </View>
+      );
+    }
+    const message = canSend && otherName ? t('chat.empty', { name: otherName }) : t('chat.emptyClosed');
+    return <EmptyState icon="message-circle" title={t('chat.emptyTitle')} message={message} />;
+  }
+
+  const note = isGone && rows.length === 0 ? null : closedNote(task, isGone);
+  return (
+    <Screen
+      back
+      compact
+      scroll={false}
+      title={otherName ?? t('chat.title')}
+      subtitle={
+        task && t('chat.subtitle', { category: t(`category.${task.category}`), status: t(`status.${task.status}`) })
+      }
+      actions={
+        task && (
+          <View style={{ paddingRight: space.md }}>
+            <CallButton task={task} />
+          </View>
+        )
+      }
+      footer={canSend ? <Composer taskId={taskId} side={side} /> : note && <Notice icon="lock" message={note} />}
+    >
+      <Row justify="center">
+        <OfflineBadge />
+      </Row>
+      {content()}
+    </Screen>
+  );
+}

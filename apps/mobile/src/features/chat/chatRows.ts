@@ -1,0 +1,54 @@
+import type { Outgoing } from '@errand/client';
+import type { Message, Photo } from '@errand/contract';
+import { MINUTE_MS, type Role } from '@errand/domain';
+
+export interface ChatRow {
+  id: string;
+  isMine: boolean;
+  /** Null for a message that has not reached the server. */
+  partnerName: string | null;
+  body: string | null;
+  photo: Photo | null;
+  at: string;
+  delivery: 'sending' | 'notSent' | 'sent' | 'read';
+  refusal: Outgoing['refusal'];
+  startsDay: boolean;
+  /** The first message with each partner, in a chat that has had more than one. */
+  startsPartner: boolean;
+  /** Follows closely on the same person's last message, and is drawn as part of it. */
+  continuesRun: boolean;
+}
+
+type Content = Omit<ChatRow, 'startsDay' | 'startsPartner' | 'continuesRun'>;
+
+const RUN_GAP_MS = 5 * MINUTE_MS;
+
+function ofMessage({ id, from, partnerName, body, photo, sentAt, readAt }: Message, role: Role): Content {
+  const delivery = readAt ? 'read' : 'sent';
+  return { id, isMine: from === role, partnerName, body, photo, at: sentAt, delivery, refusal: null };
+}
+
+function ofOutgoing({ id, body, photo, queuedAtMs, refusal }: Outgoing): Content {
+  const at = new Date(queuedAtMs).toISOString();
+  return { id, isMine: true, partnerName: null, body, photo, at, delivery: refusal ? 'notSent' : 'sending', refusal };
+}
+
+function dayOf(instant: string): string {
+  return new Date(instant).toDateString();
+}
+
+/** What the server has, then what still waits in the outbox. A message that is briefly in both shows once. */
+export function chatRows(messages: Message[], outgoing: Outgoing[], role: Role, presentPartner?: string): ChatRow[] {
+  const waiting = outgoing.filter(({ id }) => !messages.some((message) => message.id === id));
+  const contents = [...messages.map((message) => ofMessage(message, role)), ...waiting.map(ofOutgoing)];
+  const hasHadOtherPartner = messages.some(({ partnerName }) => partnerName !== presentPartner);
+  return contents.map((content, index) => {
+    const before = contents[index - 1];
+    const startsDay = !before || dayOf(before.at) !== dayOf(content.at);
+    const { partnerName } = content;
+    const startsPartner = hasHadOtherPartner && partnerName !== null && partnerName !== before?.partnerName;
+    const isSoonAfter =
+      before?.isMine === content.isMine && Date.parse(content.at) - Date.parse(before.at) < RUN_GAP_MS;
+    return { ...content, startsDay, startsPartner, continuesRun: isSoonAfter && !startsDay && !startsPartner };
+  });
+}

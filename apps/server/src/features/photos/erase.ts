@@ -1,0 +1,53 @@
+import { sql } from 'kysely';
+import { anyOf } from '../../db/any-of';
+import { transact, type Work } from '../../events/work';
+import { topics } from '../../providers/bus';
+import type { Services } from '../../runtime/services';
+import { keptUntil } from '../../tasks/attach-photos';
+
+const PHOTOS_PER_CHECK = 500;
+
+const IS_UNATTACHED = sql<boolean>`
+  not exists (select from messages m where m.photo_id = photos.id)
+  and not exists (select from partner_profiles p where p.photo_id = photos.id)
+  and not exists (select from tasks t
+    where t.photo_ids <> '{}' and t.photo_ids @> array[photos.id] and t.discarded_at is null)`;
+
+/** The rows go now, and their files are listed for the sweep in the same transaction. */
+async function eraseUnattached({ tx, now, hint }: Work, photoIds: string[]): Promise<void> {
+  await tx
+    .with('erased', (db) =>
+      db.deleteFrom('photos').where('id', '=', anyOf(photoIds)).where(IS_UNATTACHED).returning('file_id'),
+    )
+    .insertInto('unwanted_files')
+    .columns(['file_id', 'due_at'])
+    .expression(sql`select file_id, ${now}::timestamptz from erased`)
+    .execute();
+  hint(topics.due);
+}
+
+/** Once an account's tasks and messages have let go of them: its own photos, and those that it was sent. */
+export async function erasePhotos(work: Work, ownerId: string, receivedIds: string[]): Promise<void> {
+  const own = await work.tx.selectFrom('photos').select('id').where('owner_id', '=', ownerId).execute();
+  await eraseUnattached(work, [...own.map(({ id }) => id), ...receivedIds]);
+}
+
+/** Tells whether more may be waiting. */
+async function checkOldPhotos(work: Work): Promise<boolean> {
+  const { tx, now } = work;
+  const due = tx.selectFrom('photos').select('id').where('kept_until', '<=', now).limit(PHOTOS_PER_CHECK);
+  const ids = (await due.forUpdate().skipLocked().execute()).map(({ id }) => id);
+  if (ids.length === 0) return false;
+  await eraseUnattached(work, ids);
+  // The rest are checked again later, since a draft can still drop a photo.
+  await tx
+    .updateTable('photos')
+    .set({ kept_until: keptUntil(now) })
+    .where('id', '=', anyOf(ids))
+    .execute();
+  return ids.length === PHOTOS_PER_CHECK;
+}
+
+export async function prunePhotos(services: Services): Promise<void> {
+  while (await transact(services, checkOldPhotos));
+}

@@ -1,0 +1,25 @@
+import { type PhotoSize, photoSidePx } from '@errand/contract';
+import type { Services } from '../../runtime/services';
+
+export const photoSizes = Object.keys(photoSidePx) as PhotoSize[];
+
+const FILES_PER_SWEEP = 100;
+
+export function fileKey(fileId: string, size: PhotoSize): string {
+  return `${fileId}-${size}.jpg`;
+}
+
+/** Tells whether more may be waiting. A row goes only after its files, and removing twice is harmless. */
+export async function removeUnwantedFiles({ db, files, clock }: Services): Promise<boolean> {
+  const due = await db
+    .selectFrom('unwanted_files')
+    .select('file_id')
+    .where('due_at', '<=', clock.now())
+    .limit(FILES_PER_SWEEP)
+    .execute();
+  for (const { file_id: fileId } of due) {
+    for (const size of photoSizes) await files.remove(fileKey(fileId, size));
+    await db.deleteFrom('unwanted_files').where('file_id', '=', fileId).execute();
+  }
+  return due.length === FILES_PER_SWEEP;
+}
