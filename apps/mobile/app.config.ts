@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest, withEntitlementsPlist } from 'expo/config-plugins';
 
 const appId = process.env.ERRAND_APP_ID ?? 'app.errandbooking';
 const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
@@ -47,7 +48,6 @@ const config: ExpoConfig = {
     },
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.USE_BIOMETRIC',
@@ -85,4 +85,23 @@ const config: ExpoConfig = {
   extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
 };
 
-export default config;
+/** The photo picker's camera needs storage up to Android 9, and no later. */
+function withStorageOnOldAndroidOnly(base: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(base, (mod) => {
+    for (const { $: permission } of mod.modResults.manifest['uses-permission'] ?? []) {
+      if (permission['android:name'] !== 'android.permission.WRITE_EXTERNAL_STORAGE') continue;
+      Object.assign(permission, { 'android:maxSdkVersion': '28', 'tools:replace': 'android:maxSdkVersion' });
+    }
+    return mod;
+  });
+}
+
+/** Notifications are local, so the app needs no right to receive pushes. */
+function withoutPushEntitlement(base: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(base, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+}
+
+export default withStorageOnOldAndroidOnly(withoutPushEntitlement(config));

@@ -1,0 +1,90 @@
+import { execFile } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { promisify } from 'node:util';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+const root = resolve(import.meta.dirname, '..');
+const app = join(root, 'apps/mobile');
+const fromApp = createRequire(join(app, 'package.json'));
+const { IOSConfig, XML } = fromApp('expo/config-plugins');
+const plist = fromApp('@expo/plist').default;
+let copy: string;
+
+async function expo(program, ...args) {
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
+  const script = join(root, 'node_modules/expo/bin', program);
+  return (await promisify(execFile)(process.execPath, [script, ...args], { cwd: copy, env })).stdout;
+}
+
+beforeAll(async () => {
+  copy = mkdtempSync(join(tmpdir(), 'errand-prebuild-'));
+  for (const name of ['app.config.ts', 'package.json', 'assets']) {
+    cpSync(join(app, name), join(copy, name), { recursive: true });
+  }
+  symlinkSync(join(root, 'node_modules'), join(copy, 'node_modules'), 'junction');
+  await expo('cli', 'prebuild', '--no-install');
+}, 120_000);
+
+afterAll(() => rmSync(copy, { recursive: true, force: true }));
+
+async function permissionsIn(sourceDir) {
+  const path = join(sourceDir, 'src/main/AndroidManifest.xml');
+  if (!existsSync(path)) return [];
+  const { manifest } = await XML.readXMLAsync({ path });
+  return [...(manifest['uses-permission'] ?? []), ...(manifest['uses-permission-sdk-23'] ?? [])].map(({ $ }) => $);
+}
+
+/** A build merges the manifest of each linked library into the app's. */
+async function linkedLibraries() {
+  const list = async (command) => JSON.parse(await expo('autolinking', command, '--platform', 'android', '--json'));
+  const [{ modules }, { dependencies }] = await Promise.all([list('resolve'), list('react-native-config')]);
+  return [
+    ...modules.flatMap(({ projects }) => projects ?? []),
+    ...Object.values(dependencies).map(({ platforms }) => platforms.android),
+  ].map(({ sourceDir }) => sourceDir);
+}
+
+test('Android gets the permissions that the app uses, and no others from its libraries', async () => {
+  const own = await permissionsIn(join(copy, 'android/app'));
+  const merged = (await Promise.all((await linkedLibraries()).map(permissionsIn))).flat();
+  const nameOf = (permission) => permission['android:name'].replace('android.permission.', '');
+  const removed = own.filter((permission) => permission['tools:node'] === 'remove').map(nameOf);
+  const granted = new Set([...own, ...merged].map(nameOf).filter((name) => !removed.includes(name)));
+
+  expect([...granted].sort()).toEqual([
+    'ACCESS_COARSE_LOCATION', // Android grants the fine one only beside it.
+    'ACCESS_FINE_LOCATION', // Stops, and a partner's position.
+    'ACCESS_NETWORK_STATE', // The offline badge, and calls changing network.
+    'ACCESS_WIFI_STATE', // The same.
+    'BLUETOOTH', // A headset on a call.
+    'CAMERA', // Photos and calls.
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS', // The loudspeaker on a call.
+    'POST_NOTIFICATIONS', // Task updates.
+    'RECORD_AUDIO', // Calls.
+    'VIBRATE', // Ringing.
+    'WAKE_LOCK', // Staying awake on a call.
+    'WRITE_EXTERNAL_STORAGE', // Taking a photo, up to Android 9.
+  ]);
+  expect(own.find((permission) => nameOf(permission) === 'WRITE_EXTERNAL_STORAGE')).toMatchObject({
+    'android:maxSdkVersion': '28',
+  });
+}, 60_000);
+
+test('iOS asks for four things, each with a plain reason, and has no entitlement or background mode', () => {
+  const read = (path) => plist.parse(readFileSync(path, 'utf8'));
+  const info = read(IOSConfig.Paths.getInfoPlistPath(copy));
+  const reasons = Object.entries(info).filter(([key]) => key.endsWith('UsageDescription'));
+
+  expect(Object.fromEntries(reasons)).toEqual({
+    NSCameraUsageDescription: expect.stringMatching(/photos for a task.*on a call/),
+    NSLocationWhenInUseUsageDescription: expect.stringMatching(/fills in a stop.*partners/),
+    NSMicrophoneUsageDescription: expect.stringMatching(/hear you on a call/),
+    NSPhotoLibraryUsageDescription: expect.stringMatching(/photos to add to a task/),
+  });
+  expect(info.UIBackgroundModes).toBeUndefined();
+  expect(Object.keys(read(IOSConfig.Entitlements.getEntitlementsPath(copy)))).toEqual([]);
+});
