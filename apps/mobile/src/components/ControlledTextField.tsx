@@ -2,13 +2,17 @@ import type { ReactNode } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { TextField, type TextFieldProps } from '@/ui';
 
-type Props<Values extends FieldValues> = Omit<TextFieldProps, 'value'> & {
-  control: Control<Values>;
+type Props<Values extends FieldValues, Parsed> = Omit<TextFieldProps, 'value'> & {
+  control: Control<Values, unknown, Parsed>;
   name: FieldPath<Values>;
 };
 
 /** A text field that takes its value and its error from a form. */
-export function ControlledTextField<Values extends FieldValues>({ control, name, ...rest }: Props<Values>): ReactNode {
+export function ControlledTextField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  ...rest
+}: Props<Values, Parsed>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <TextField

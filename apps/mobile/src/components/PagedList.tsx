@@ -11,10 +11,12 @@ interface Props<Item> {
   keyOf: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   empty: ReactNode;
+  /** Scrolls with the list, and shows in every state. */
+  header?: ReactNode;
 }
 
 /** A list that loads its next page near the end, with its loading, empty and failing states. */
-export function PagedList<Item>({ query, items, keyOf, renderItem, empty }: Props<Item>): ReactNode {
+export function PagedList<Item>({ query, items, keyOf, renderItem, empty, header }: Props<Item>): ReactNode {
   const [isPulled, setPulled] = useState(false);
   const { error, isFetchNextPageError } = query;
   const loadMore = (): void => void query.fetchNextPage();
@@ -26,11 +28,12 @@ export function PagedList<Item>({ query, items, keyOf, renderItem, empty }: Prop
   if (!query.data) {
     return (
       <Column style={{ padding: space.lg }}>
+        {header}
         {error ? <ErrorNotice error={error} onRetry={query.refetch} /> : <SkeletonRows count={4} />}
       </Column>
     );
   }
-  if (items.length === 0 && !query.hasNextPage) return empty;
+  if (items.length === 0 && !query.hasNextPage && !header) return empty;
 
   // The offline badge already explains a list that could not be refreshed.
   const refreshError = isFetchNextPageError || isRefusal(error, 'offline') ? null : error;
@@ -46,7 +49,13 @@ export function PagedList<Item>({ query, items, keyOf, renderItem, empty }: Prop
       refreshing={isPulled}
       onRefresh={refresh}
       onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && !isFetchNextPageError && loadMore()}
-      ListHeaderComponent={<ErrorNotice error={refreshError} onRetry={query.refetch} />}
+      ListHeaderComponent={
+        <>
+          {header}
+          <ErrorNotice error={refreshError} onRetry={query.refetch} />
+          {items.length === 0 && !query.hasNextPage ? empty : null}
+        </>
+      }
       ListFooterComponent={
         <Column style={{ paddingVertical: space.lg }}>
           {query.isFetchingNextPage ? (

@@ -16,6 +16,8 @@ type MapSheetProps = {
   renderMap: (insets: MapInsets) => ReactNode;
   /** Always in view, even with the sheet at its lowest. */
   summary: ReactNode;
+  /** Under the summary, at full width, and always in view too unless large text leaves no room for that. */
+  pinned?: ReactNode;
   back?: Back;
   /** Floats over the map at the top right. */
   actions?: ReactNode;
@@ -37,13 +39,15 @@ function Background({ style }: BottomSheetBackgroundProps): ReactNode {
 }
 
 /** A whole screen: a full-bleed map under a sheet with three resting heights. */
-export function MapSheet({ renderMap, summary, back, actions, footer, children }: MapSheetProps): ReactNode {
+export function MapSheet({ renderMap, summary, pinned, back, actions, footer, children }: MapSheetProps): ReactNode {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const homeBar = footer ? 0 : bottomInset;
   const sheet = useRef<BottomSheet>(null);
-  const [stageHeight, setStageHeight] = useState(useWindowDimensions().height);
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const canPin = fontScale <= 1.3;
+  const [stageHeight, setStageHeight] = useState(windowHeight);
   const [handleHeight, setHandleHeight] = useState(96);
   const [index, setIndex] = useState(middle);
 
@@ -51,7 +55,8 @@ export function MapSheet({ renderMap, summary, back, actions, footer, children }
   const snapPoints = useMemo(() => {
     const high = Math.max(stageHeight - topBar, 3);
     const low = Math.min(handleHeight + homeBar, high - 2);
-    return [low, Math.max(Math.min(Math.round(stageHeight * 0.56), high - 1), low + 1), high];
+    const resting = Math.max(Math.round(stageHeight * 0.56), low + size.action + space.lg);
+    return [low, Math.min(resting, high - 1), high];
   }, [stageHeight, topBar, handleHeight, homeBar]);
   const expanded = index === highest;
 
@@ -69,10 +74,12 @@ export function MapSheet({ renderMap, summary, back, actions, footer, children }
           onPress={() => sheet.current?.snapToIndex(expanded ? lowest : highest)}
         />
       </Row>
+      {canPin ? pinned : null}
     </View>
   );
   const content = (
     <Column gap="lg" style={[styles.content, { paddingBottom: homeBar + space.xl }]}>
+      {canPin ? null : pinned}
       {children}
     </Column>
   );

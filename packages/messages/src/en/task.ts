@@ -9,6 +9,7 @@ export const task = {
   forName: 'For {{name}}',
   rating_one: '{{average}} · {{count}} rating',
   rating_other: '{{average}} · {{count}} ratings',
+  yourPartner: 'your partner',
   noRating: 'No ratings yet',
   extras: 'Extra charges',
   extra: {
@@ -18,6 +19,7 @@ export const task = {
     declined: 'Declined',
     lapsed: 'Lapsed, not charged',
   },
+  amountCap: 'Up to {{amount}}.',
   amountInvalid: 'Enter an amount, such as 20.',
 } as const;
 

@@ -29,7 +29,8 @@ export function FeedNotifier({ role }: { role: Role }): ReactNode {
 
     const category = t(`category.${item.category}`);
     const isShown = await notify({ title: news, body: category, href });
-    if (!isShown) toast(t('feed.toast', { category, news }), 'none');
+    // An offer has a banner of its own.
+    if (!isShown && event.type !== 'offer') toast(t('feed.toast', { category, news }), 'none');
   });
 
   useEffect(() => onNotificationTap((href) => router.navigate(href)), []);

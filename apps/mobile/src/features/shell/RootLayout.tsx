@@ -7,6 +7,8 @@ import { onUncaughtError } from '@/device';
 import { AppShell } from '@/ui';
 import { IncomingCall } from '../call/IncomingCall';
 import { FeedNotifier } from '../feed/FeedNotifier';
+import { OnDuty } from '../partner-home/OnDuty';
+import { RatePrompt } from '../rating/RatePrompt';
 import { reportCrash } from './crashes';
 
 /** Lets each kind of account reach its own screens only. */
@@ -48,6 +50,8 @@ export function RootLayout(): ReactNode {
     <QueryClientProvider client={queryClient}>
       <AppShell>
         <Routes />
+        {role === 'customer' ? <RatePrompt /> : null}
+        {role === 'partner' ? <OnDuty /> : null}
         {role ? <FeedNotifier role={role} /> : null}
         {role === 'customer' || role === 'partner' ? <IncomingCall /> : null}
       </AppShell>

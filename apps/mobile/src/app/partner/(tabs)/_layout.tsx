@@ -1,0 +1,1 @@
+export { PartnerTabs as default } from '@/features/shell/PartnerTabs';

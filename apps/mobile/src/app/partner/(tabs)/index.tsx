@@ -1,0 +1,1 @@
+export { PartnerHomeScreen as default } from '@/features/partner-home/PartnerHomeScreen';

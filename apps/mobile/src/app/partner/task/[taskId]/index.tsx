@@ -1,0 +1,1 @@
+export { ActiveTaskScreen as default } from '@/features/partner-task/ActiveTaskScreen';

@@ -1,0 +1,50 @@
+import { isRefusal, type TaskView } from '@errand/contract';
+import { t } from '@errand/messages';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useSession } from '@/data/session';
+import { useTask } from '@/data/tasks';
+import { EmptyState, Screen, Skeleton, SkeletonRows } from '@/ui';
+import { ErrorNotice } from './ErrorNotice';
+
+/** Closes every screen above the tabs. */
+export function returnHome(): void {
+  router.dismissTo(useSession.getState().account?.role === 'partner' ? '/partner' : '/');
+}
+
+export function TaskSkeleton(): ReactNode {
+  return (
+    <Screen back>
+      <Skeleton width="70%" height={32} />
+      <Skeleton height={160} rounded="card" />
+      <SkeletonRows />
+    </Screen>
+  );
+}
+
+interface Props {
+  children: (task: TaskView, query: UseQueryResult<TaskView>) => ReactNode;
+}
+
+/** The task that the route names, kept live, with whole screens for while it loads and for when it cannot. */
+export function LiveTask({ children }: Props): ReactNode {
+  const query = useTask(useLocalSearchParams<{ taskId: string }>().taskId);
+  if (query.data) return children(query.data, query);
+  if (!query.error) return <TaskSkeleton />;
+  return (
+    <Screen back>
+      {isRefusal(query.error, 'not_found', 'invalid_request') ? (
+        <EmptyState
+          icon="search"
+          tint="neutral"
+          title={t('task.missingTitle')}
+          message={t('task.missing')}
+          action={{ label: t('task.home'), onPress: returnHome }}
+        />
+      ) : (
+        <ErrorNotice error={query.error} onRetry={query.refetch} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { PartnerCard } from '@errand/contract';
+import { t } from '@errand/messages';
+import type { ReactNode } from 'react';
+import { Column, Icon, Row, Text } from '@/ui';
+import { PartnerAvatar } from './PartnerAvatar';
+
+export function AverageRating({ partner: { ratingAvg, ratingCount } }: { partner: PartnerCard }): ReactNode {
+  return (
+    <Row gap="xs">
+      <Icon name="star" size={14} color={ratingAvg === null ? 'muted' : 'warning'} filled={ratingAvg !== null} />
+      <Text variant="secondary" color="muted">
+        {ratingAvg === null
+          ? t('task.noRating')
+          : t('task.rating', { average: ratingAvg.toFixed(1), count: ratingCount })}
+      </Text>
+    </Row>
+  );
+}
+
+/** Photo, name and rating, with room for buttons at the end. */
+export function PartnerRow({ partner, children }: { partner: PartnerCard; children?: ReactNode }): ReactNode {
+  return (
+    <Row>
+      <PartnerAvatar partner={partner} />
+      <Column grow gap="none">
+        <Text bold>{partner.name}</Text>
+        <AverageRating partner={partner} />
+      </Column>
+      <Row gap="sm">{children}</Row>
+    </Row>
+  );
+}

@@ -1,0 +1,39 @@
+import type { OutputOf, PartnerCard } from '@errand/contract';
+import { MINUTE_MS } from '@errand/domain';
+import {
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
+import { api } from './client';
+import { queryClient } from './queryClient';
+
+const earningsKey = ['earnings'] as const;
+
+export function refreshEarnings(): void {
+  void queryClient.invalidateQueries({ queryKey: earningsKey });
+}
+
+export function useTodaysEarnings(): UseQueryResult<OutputOf<'getTodaysEarnings'>> {
+  return useQuery({
+    queryKey: [...earningsKey, 'today'],
+    queryFn: () => api.getTodaysEarnings(),
+    // No event announces midnight.
+    refetchInterval: 5 * MINUTE_MS,
+  });
+}
+
+export function useEarnings(): UseInfiniteQueryResult<InfiniteData<OutputOf<'listEarnings'>>> {
+  return useInfiniteQuery({
+    queryKey: [...earningsKey, 'list'],
+    queryFn: ({ pageParam }) => api.listEarnings({ before: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.next,
+  });
+}
+
+export function useOwnRating(): PartnerCard | null | undefined {
+  return useQuery({ queryKey: [...earningsKey, 'rating'], queryFn: async () => (await api.getAccount()).partner }).data;
+}

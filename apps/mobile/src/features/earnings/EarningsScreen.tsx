@@ -1,0 +1,79 @@
+import type { Earning } from '@errand/contract';
+import { sumMinor } from '@errand/domain';
+import { formatMoney, formatWhen, t } from '@errand/messages';
+import { router, useFocusEffect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { categoryIcons } from '@/components/categoryIcons';
+import { OfflineBadge } from '@/components/OfflineBadge';
+import { PagedList } from '@/components/PagedList';
+import { AverageRating } from '@/components/PartnerRow';
+import { TodaysEarnings } from '@/components/TodaysEarnings';
+import { nowMs } from '@/data/client';
+import { refreshEarnings, useEarnings, useOwnRating } from '@/data/earnings';
+import { Badge, Column, Divider, EmptyState, IconTile, Row, Screen, space, Text } from '@/ui';
+
+function EarningRow({ earning }: { earning: Earning }): ReactNode {
+  const { category, payoutMinor, extrasMinor, tipMinor } = earning;
+  const money = (amountMinor: number): { amount: string } => ({ amount: formatMoney(amountMinor, earning.currency) });
+  return (
+    <Row accessible align="flex-start" style={{ paddingVertical: space.lg }}>
+      <IconTile name={categoryIcons[category]} tint={category} size={48} />
+      <Column grow gap="xs">
+        <Row justify="space-between" align="baseline">
+          <Text bold>{t(`category.${category}`)}</Text>
+          <Text variant="section" role="none" tabular style={{ flexShrink: 0 }}>
+            {money(sumMinor([payoutMinor, extrasMinor, tipMinor])).amount}
+          </Text>
+        </Row>
+        <Text variant="secondary" color="muted">
+          {`${earning.locality} · ${formatWhen(earning.endedAt, nowMs())}`}
+        </Text>
+        <Row wrap gap="xs">
+          <Badge label={t(earning.wasCancelled ? 'earnings.cancellationFee' : 'earnings.payout', money(payoutMinor))} />
+          {extrasMinor > 0 ? <Badge label={t('earnings.extras', money(extrasMinor))} /> : null}
+          {tipMinor > 0 ? <Badge tone="accent" label={t('earnings.tip', money(tipMinor))} /> : null}
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+function Summary({ updatedAtMs }: { updatedAtMs: number }): ReactNode {
+  const partner = useOwnRating();
+  return (
+    <Column gap="lg" style={{ paddingBottom: space.sm }}>
+      <OfflineBadge updatedAtMs={updatedAtMs} />
+      <TodaysEarnings />
+      {partner ? (
+        <Row accessible wrap justify="space-between">
+          <Text bold>{t('earnings.yourRating')}</Text>
+          <AverageRating partner={partner} />
+        </Row>
+      ) : null}
+      <Divider />
+    </Column>
+  );
+}
+
+function NoEarnings(): ReactNode {
+  const action = { label: t('earnings.findTasks'), onPress: () => router.navigate('/partner') };
+  return <EmptyState icon="wallet" title={t('earnings.emptyTitle')} message={t('earnings.empty')} action={action} />;
+}
+
+export function EarningsScreen(): ReactNode {
+  const list = useEarnings();
+  // A new rating sends no event.
+  useFocusEffect(refreshEarnings);
+  return (
+    <Screen title={t('earnings.title')} scroll={false}>
+      <PagedList
+        query={list}
+        items={list.data?.pages.flatMap((page) => page.earnings) ?? []}
+        keyOf={(earning) => earning.taskId}
+        renderItem={(earning) => <EarningRow earning={earning} />}
+        header={<Summary updatedAtMs={list.dataUpdatedAt} />}
+        empty={<NoEarnings />}
+      />
+    </Screen>
+  );
+}

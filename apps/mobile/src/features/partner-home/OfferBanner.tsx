@@ -1,0 +1,49 @@
+import { formatKm, formatMoney, t } from '@errand/messages';
+import { usePathname } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { categoryIcons } from '@/components/categoryIcons';
+import { returnHome } from '@/components/LiveTask';
+import { useOpenOffers } from '@/data/duty';
+import { Column, floatingShadow, IconButton, IconTile, Row, radius, space, Text, Touchable, useTheme } from '@/ui';
+
+/** Floats over every screen but Home, which shows the offers themselves, and a call, which a tap would end. */
+export function OfferBanner(): ReactNode {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const pathname = usePathname();
+  const offer = useOpenOffers().at(-1);
+  const [dismissed, setDismissed] = useState<string | null>(null);
+  const identity = offer && offer.taskId + offer.expiresAt;
+  if (!offer || identity === dismissed || pathname === '/partner' || pathname.startsWith('/call/')) return null;
+
+  const title = t('partnerHome.offer.banner', { amount: formatMoney(offer.payoutMinor, offer.currency) });
+  const look = { top: top + space.sm, backgroundColor: colors.raised, borderColor: colors.accent };
+  return (
+    <Row gap="none" aria-live="assertive" style={[styles.banner, look]}>
+      <Touchable label={title} onPress={returnHome} style={styles.offer}>
+        <IconTile name={categoryIcons[offer.category]} tint={offer.category} size={48} />
+        <Column grow gap="none">
+          <Text bold>{title}</Text>
+          <Text variant="secondary" color="muted">
+            {t('partnerHome.offer.view', { distance: formatKm(offer.kmToFirstStop) })}
+          </Text>
+        </Column>
+      </Touchable>
+      <IconButton icon="x" label={t('ui.close')} onPress={() => setDismissed(identity ?? null)} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    borderWidth: 2,
+    borderRadius: radius.sheet,
+    boxShadow: floatingShadow,
+  },
+  offer: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+});

@@ -1,0 +1,131 @@
+import type { TaskView } from '@errand/contract';
+import { canMove, heldStatuses, isAmong, type LatLng } from '@errand/domain';
+import { formatMoney, formatWhen, t } from '@errand/messages';
+import type { ReactNode } from 'react';
+import { CallButton } from '@/components/CallButton';
+import { ChatButton } from '@/components/ChatButton';
+import { ExtraList } from '@/components/ExtraList';
+import { LiveTask } from '@/components/LiveTask';
+import { LocationNotice } from '@/components/LocationNotice';
+import { OfflineBadge } from '@/components/OfflineBadge';
+import { StopList } from '@/components/StopList';
+import { SupportContact } from '@/components/SupportContact';
+import { TaskDetails, TaskReference } from '@/components/TaskDetails';
+import { TaskMap } from '@/components/TaskMap';
+import { nowMs } from '@/data/client';
+import { useWhereabouts } from '@/data/whereabouts';
+import { type MapInsets, openDirections, toast } from '@/device';
+import { AmountRow, Button, Divider, IconButton, MapSheet, Row, Section, Text } from '@/ui';
+import { Contacts } from './Contacts';
+import { FinishedTask } from './FinishedTask';
+import { GiveBack } from './GiveBack';
+import { NextStep, nextStopOf, openCodeEntry } from './NextStep';
+import { RequestExtra } from './RequestExtra';
+
+async function navigateTo(stop: LatLng): Promise<void> {
+  if (!(await openDirections(stop))) toast(t('partnerTask.noMaps'), 'error');
+}
+
+function OwnMap({ task, insets }: { task: TaskView; insets: MapInsets }): ReactNode {
+  const position = useWhereabouts((whereabouts) => whereabouts.position);
+  return <TaskMap task={task} insets={insets} partner={position && { ...position, label: t('whereabouts.you') }} />;
+}
+
+function inWords(task: TaskView): { title: string; detail: string } {
+  const next = nextStopOf(task);
+  if (!next) return { title: t('partnerTask.finish'), detail: t('partnerTask.finishDetail') };
+  const detail = next.stop.address;
+  if (task.status !== 'assigned') return { title: t('partnerTask.goTo', { number: next.index + 1 }), detail };
+  const setOffBy = task.scheduledAt && task.forPartner?.setOffBy;
+  const title = setOffBy ? t('partnerTask.setOffBy', { when: formatWhen(setOffBy, nowMs()) }) : t('partnerTask.ready');
+  return { title, detail };
+}
+
+function HeldTask({ task, updatedAtMs }: { task: TaskView; updatedAtMs: number }): ReactNode {
+  const next = nextStopOf(task);
+  const { title, detail } = inWords(task);
+  const summary = (
+    <>
+      <Text variant="section" aria-live="polite">
+        {title}
+      </Text>
+      <Text color="muted" numberOfLines={2}>
+        {detail}
+      </Text>
+    </>
+  );
+  return (
+    <MapSheet
+      back
+      actions={<OfflineBadge updatedAtMs={updatedAtMs} />}
+      renderMap={(insets) => <OwnMap task={task} insets={insets} />}
+      summary={summary}
+      footer={<NextStep task={task} />}
+    >
+      <Row gap="sm">
+        {next ? (
+          <Button
+            grow
+            compact
+            variant="tonal"
+            icon="navigation"
+            label={t('partnerTask.navigate')}
+            onPress={() => void navigateTo(next.stop)}
+          />
+        ) : (
+          <Text bold style={{ flex: 1 }}>
+            {task.forPartner?.customer?.name}
+          </Text>
+        )}
+        <ChatButton taskId={task.id} />
+        <CallButton task={task} />
+      </Row>
+      <LocationNotice />
+      <TaskDetails task={task} />
+      <Divider />
+      <Section title={t('task.stops')}>
+        <StopList
+          stops={task.stops}
+          renderAction={(stop, index) => (
+            <IconButton
+              icon="navigation"
+              variant="surface"
+              label={t('partnerTask.navigateTo', { number: index + 1 })}
+              onPress={() => void navigateTo(stop)}
+            />
+          )}
+        />
+      </Section>
+      <Divider />
+      <Contacts task={task} />
+      <Divider />
+      <AmountRow
+        total
+        label={t('partnerTask.payout')}
+        amount={formatMoney(task.forPartner?.payoutMinor ?? 0, task.currency)}
+      />
+      <ExtraList extras={task.extras} currency={task.currency} />
+      <RequestExtra task={task} />
+      {next && canMove(task.status, 'complete', 'partner') ? (
+        <Button compact variant="plain" label={t('partnerTask.complete')} onPress={() => openCodeEntry(task.id)} />
+      ) : null}
+      {canMove(task.status, 'give_back', 'partner') ? <GiveBack taskId={task.id} /> : null}
+      <SupportContact />
+      <TaskReference task={task} />
+    </MapSheet>
+  );
+}
+
+export function ActiveTaskScreen(): ReactNode {
+  return (
+    <LiveTask>
+      {(task, { dataUpdatedAt }) =>
+        isAmong(task.status, heldStatuses) ? (
+          <HeldTask task={task} updatedAtMs={dataUpdatedAt} />
+        ) : (
+          <FinishedTask task={task} />
+        )
+      }
+    </LiveTask>
+  );
+}

@@ -1,0 +1,72 @@
+import type { TaskView } from '@errand/contract';
+import { canMove, isExtraUnpaid } from '@errand/domain';
+import { formatWhen, t } from '@errand/messages';
+import type { ReactNode } from 'react';
+import { CallButton } from '@/components/CallButton';
+import { ChatButton } from '@/components/ChatButton';
+import { ExtraList } from '@/components/ExtraList';
+import { OfflineBadge } from '@/components/OfflineBadge';
+import { PartnerRow } from '@/components/PartnerRow';
+import { StopList } from '@/components/StopList';
+import { SupportContact } from '@/components/SupportContact';
+import { TaskDetails, TaskReference } from '@/components/TaskDetails';
+import { TaskMap } from '@/components/TaskMap';
+import { nowMs } from '@/data/client';
+import { usePartnerPosition } from '@/data/partnerPosition';
+import type { MapInsets } from '@/device';
+import { Divider, MapSheet, Notice, Section } from '@/ui';
+import { CancelTask } from './CancelTask';
+import { CompletionCode } from './CompletionCode';
+import { ExtraRequest } from './ExtraRequest';
+import { Headline } from './Headline';
+import { ReceiptLink } from './ReceiptLink';
+import { Timeline } from './Timeline';
+
+function LiveMap({ task, insets }: { task: TaskView; insets: MapInsets }): ReactNode {
+  const position = usePartnerPosition(task);
+  const partner = position && task.partner && { lat: position.lat, lng: position.lng, label: task.partner.name };
+  return <TaskMap task={task} insets={insets} partner={partner} />;
+}
+
+export function RunningTask({ task, updatedAtMs }: { task: TaskView; updatedAtMs: number }): ReactNode {
+  const code = task.forCustomer?.completionCode;
+  const unpaidExtra = task.extras.findLast(isExtraUnpaid);
+  return (
+    <MapSheet
+      back
+      actions={<OfflineBadge updatedAtMs={updatedAtMs} />}
+      renderMap={(insets) => <LiveMap task={task} insets={insets} />}
+      summary={<Headline task={task} />}
+      pinned={code ? <CompletionCode code={code} /> : null}
+      footer={unpaidExtra && <ExtraRequest key={unpaidExtra.id} task={task} extra={unpaidExtra} />}
+    >
+      {task.searchDeadline ? (
+        <Notice
+          icon="clock"
+          title={t('tracking.deadlineTitle', { when: formatWhen(task.searchDeadline, nowMs()) })}
+          message={t('tracking.deadline')}
+        />
+      ) : null}
+      {task.partner ? (
+        <PartnerRow partner={task.partner}>
+          <ChatButton taskId={task.id} />
+          <CallButton task={task} />
+        </PartnerRow>
+      ) : null}
+      <ExtraList extras={task.extras.filter((extra) => extra !== unpaidExtra)} currency={task.currency} />
+      <Divider />
+      <Timeline task={task} />
+      <Divider />
+      <Section title={t('task.stops')}>
+        <StopList stops={task.stops} />
+      </Section>
+      <Divider />
+      <TaskDetails task={task} />
+      <Divider />
+      <ReceiptLink taskId={task.id} />
+      <SupportContact />
+      {canMove(task.status, 'cancel', 'customer') ? <CancelTask task={task} /> : null}
+      <TaskReference task={task} />
+    </MapSheet>
+  );
+}
