@@ -97,7 +97,9 @@ function toRequest(endpoint: Endpoint, input: Record<string, unknown>, idempoten
   const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(input[name])));
   const fields = Object.entries(input).filter(([name, value]) => value !== undefined && !inPath.includes(name));
   if (method === 'GET') {
-    const query = new URLSearchParams(fields.map(([name, value]) => [name, String(value)])).toString();
+    // A query string cannot say null, which is what an absent page marker becomes once it has been stored as JSON.
+    const given = fields.filter(([, value]) => value !== null);
+    const query = new URLSearchParams(given.map(([name, value]) => [name, String(value)])).toString();
     return {
       method,
       path: query ? `${path}?${query}` : path,
