@@ -8,9 +8,11 @@ import { useTask } from '@/data/tasks';
 import { EmptyState, Screen, Skeleton, SkeletonRows } from '@/ui';
 import { ErrorNotice } from './ErrorNotice';
 
-/** Closes every screen above the tabs. */
+/** Closes any screens above the tabs, and shows the first tab. */
 export function returnHome(): void {
-  router.dismissTo(useSession.getState().account?.role === 'partner' ? '/partner' : '/');
+  const home = useSession.getState().account?.role === 'partner' ? '/partner' : '/';
+  if (router.canDismiss()) router.dismissTo(home);
+  else router.navigate(home);
 }
 
 export function TaskSkeleton(): ReactNode {

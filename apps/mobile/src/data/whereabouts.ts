@@ -66,9 +66,12 @@ export function keepReportingPosition(isDemo: boolean): () => void {
   let stopWatching: (() => void) | undefined;
 
   function onWatched(fix: LocationResult): void {
-    if (!isDenial(hear(fix))) return;
-    stopWatching?.();
-    stopWatching = undefined;
+    const isLostOrFound = fix.ok !== latest?.fix.ok;
+    if (isDenial(hear(fix))) {
+      stopWatching?.();
+      stopWatching = undefined;
+    }
+    if (isLostOrFound) void tick();
   }
 
   async function freshFix(): Promise<LocationResult> {

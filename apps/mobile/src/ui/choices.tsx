@@ -17,9 +17,11 @@ type ChipProps = Omit<Choice<unknown>, 'value'> & {
   selected?: boolean;
   /** A full-width row with a radio mark. */
   wide?: boolean;
+  /** Shares a row's width with its neighbours. */
+  fill?: boolean;
 };
 
-export function Chip({ label, detail, icon, disabled, selected, wide, onPress }: ChipProps): ReactNode {
+export function Chip({ label, detail, icon, disabled, selected, wide, fill, onPress }: ChipProps): ReactNode {
   const { colors } = useTheme();
   const ink = selected ? 'accent' : 'text';
   return (
@@ -32,6 +34,7 @@ export function Chip({ label, detail, icon, disabled, selected, wide, onPress }:
       style={[
         styles.chip,
         wide && styles.wide,
+        fill && styles.filling,
         { borderColor: selected ? colors.accent : colors.line },
         selected && { backgroundColor: colors.accentSoft, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
         disabled && { opacity: 0.4 },
@@ -66,7 +69,7 @@ type OneOf<Value> = {
   onChange: (value: Value) => void;
 };
 
-type ChoiceGroupProps<Value> = FieldText & OneOf<Value> & { layout?: 'wrap' | 'scroll' | 'list' };
+type ChoiceGroupProps<Value> = FieldText & OneOf<Value> & { layout?: 'wrap' | 'fill' | 'scroll' | 'list' };
 
 export function ChoiceGroup<Value extends string | number>(props: ChoiceGroupProps<Value>): ReactNode {
   const { options, value: chosen, onChange, layout = 'wrap', ...text } = props;
@@ -78,6 +81,7 @@ export function ChoiceGroup<Value extends string | number>(props: ChoiceGroupPro
           key={value}
           {...option}
           wide={layout === 'list'}
+          fill={layout === 'fill'}
           selected={value === chosen}
           onPress={() => onChange(value)}
         />
@@ -143,6 +147,8 @@ const styles = StyleSheet.create({
   wide: { gap: space.md, paddingVertical: space.md },
   radio: { width: 22, height: 22, borderRadius: 11, borderWidth: 2 },
   wrap: { flexWrap: 'wrap' },
+  fill: { flexWrap: 'wrap' },
+  filling: { flexGrow: 1, paddingHorizontal: space.sm },
   scroll: { paddingHorizontal: space.lg, paddingBottom: space.xs },
   list: {},
   bleed: { marginHorizontal: -space.lg },

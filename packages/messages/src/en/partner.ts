@@ -41,7 +41,7 @@ export const whereabouts = {
 export const partnerTask = {
   goTo: 'Go to stop {{number}}',
   ready: 'Ready to set off?',
-  setOffBy: 'Set off by {{when}}',
+  setOffBy: 'Set off by {{time}} for {{address}}',
   finish: 'Finish the task',
   finishDetail: 'When the work is done, ask the customer for their code.',
   payout: 'Your payout',
@@ -58,7 +58,7 @@ export const partnerTask = {
   early: {
     title: 'Set off already?',
     message:
-      'This task is booked for {{when}}. Once you set off, the customer is told you’re on the way and you get no offers for right now.',
+      'This task is booked for {{when}}. Once you set off, the customer is told you’re on the way, and you can’t start another task until you finish.',
     confirm: 'Set off now',
     wait: 'Not yet',
   },

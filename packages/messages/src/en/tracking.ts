@@ -17,7 +17,7 @@ export const tracking = {
   eta: '{{duration}} from stop {{number}} · {{distance}}',
   etaHere: 'Very close to stop {{number}}',
   positionAge: 'Location updated {{age}}',
-  positionOld: 'Location last updated {{age}}. It may be out of date.',
+  positionOld: 'Location last updated {{age}}',
   positionAwaited: 'Waiting for your partner’s location',
   positionLater: 'Live location starts an hour before the task',
   progress: 'Progress',
@@ -25,7 +25,7 @@ export const tracking = {
   code: {
     title: 'Completion code',
     spoken: 'Completion code: {{digits}}',
-    reminder: 'Give it to your partner only when the work is done.',
+    reminder: 'Give it only when the work is done.',
     copy: 'Copy code',
     copied: 'Code copied',
     notCopied: 'The code couldn’t be copied',
@@ -80,7 +80,7 @@ export const tracking = {
   cause: {
     customer: 'You cancelled this task.',
     no_partner: 'No partner was free in time. We’re sorry.',
-    staff: 'Our team decided that this task can’t go ahead.',
+    staff: 'Our team looked at it, and it can’t go ahead.',
     not_reviewed: 'We couldn’t review it within 24 hours. We’re sorry.',
   } satisfies Record<CancelCause, string>,
   reason: 'Reason',

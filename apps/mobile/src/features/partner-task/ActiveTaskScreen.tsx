@@ -1,6 +1,6 @@
 import type { TaskView } from '@errand/contract';
 import { canMove, heldStatuses, isAmong, type LatLng } from '@errand/domain';
-import { formatMoney, formatWhen, t } from '@errand/messages';
+import { formatAreaTime, formatMoney, t } from '@errand/messages';
 import type { ReactNode } from 'react';
 import { CallButton } from '@/components/CallButton';
 import { ChatButton } from '@/components/ChatButton';
@@ -10,9 +10,8 @@ import { LocationNotice } from '@/components/LocationNotice';
 import { OfflineBadge } from '@/components/OfflineBadge';
 import { StopList } from '@/components/StopList';
 import { SupportContact } from '@/components/SupportContact';
-import { TaskDetails, TaskReference } from '@/components/TaskDetails';
+import { formatStart, TaskDetails, TaskReference } from '@/components/TaskDetails';
 import { TaskMap } from '@/components/TaskMap';
-import { nowMs } from '@/data/client';
 import { useWhereabouts } from '@/data/whereabouts';
 import { type MapInsets, openDirections, toast } from '@/device';
 import { AmountRow, Button, Divider, IconButton, MapSheet, Row, Section, Text } from '@/ui';
@@ -37,8 +36,11 @@ function inWords(task: TaskView): { title: string; detail: string } {
   const detail = next.stop.address;
   if (task.status !== 'assigned') return { title: t('partnerTask.goTo', { number: next.index + 1 }), detail };
   const setOffBy = task.scheduledAt && task.forPartner?.setOffBy;
-  const title = setOffBy ? t('partnerTask.setOffBy', { when: formatWhen(setOffBy, nowMs()) }) : t('partnerTask.ready');
-  return { title, detail };
+  if (!setOffBy) return { title: t('partnerTask.ready'), detail };
+  return {
+    title: formatStart(task.scheduledAt),
+    detail: t('partnerTask.setOffBy', { time: formatAreaTime(setOffBy), address: detail }),
+  };
 }
 
 function HeldTask({ task, updatedAtMs }: { task: TaskView; updatedAtMs: number }): ReactNode {
@@ -81,7 +83,9 @@ function HeldTask({ task, updatedAtMs }: { task: TaskView; updatedAtMs: number }
         <CallButton task={task} />
       </Row>
       <LocationNotice />
+      <ExtraList extras={task.extras} currency={task.currency} />
       <TaskDetails task={task} />
+      <RequestExtra task={task} />
       <Divider />
       <Section title={t('task.stops')}>
         <StopList
@@ -104,8 +108,6 @@ function HeldTask({ task, updatedAtMs }: { task: TaskView; updatedAtMs: number }
         label={t('partnerTask.payout')}
         amount={formatMoney(task.forPartner?.payoutMinor ?? 0, task.currency)}
       />
-      <ExtraList extras={task.extras} currency={task.currency} />
-      <RequestExtra task={task} />
       {next && canMove(task.status, 'complete', 'partner') ? (
         <Button compact variant="plain" label={t('partnerTask.complete')} onPress={() => openCodeEntry(task.id)} />
       ) : null}

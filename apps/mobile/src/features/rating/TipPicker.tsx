@@ -23,6 +23,7 @@ export function TipPicker({ control, currency, maxTipMinor }: Props): ReactNode 
   return (
     <Column>
       <ChoiceGroup
+        layout="fill"
         label={t('rating.tip')}
         hint={t('rating.tipHint')}
         options={options}
