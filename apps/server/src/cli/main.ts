@@ -2,7 +2,11 @@
 import { Command, CommanderError } from 'commander';
 import { version } from '../../package.json';
 import { addAreaCommand } from './commands/area';
+import { addLedgerCommand } from './commands/ledger';
 import { addPlacesCommand } from './commands/places';
+import { addQuoteCommand } from './commands/quote';
+import { addServerCommands } from './commands/servers';
+import { addStaffCommand } from './commands/staff';
 import { printFailure, refuseCommand } from './output';
 
 const program = new Command('errand-booking')
@@ -13,9 +17,12 @@ const program = new Command('errand-booking')
   .configureOutput({ outputError: () => {} })
   .exitOverride();
 
-// Each command file exports `addXCommand(program)`, called here.
+addServerCommands(program);
 addAreaCommand(program);
 addPlacesCommand(program);
+addQuoteCommand(program);
+addStaffCommand(program);
+addLedgerCommand(program);
 
 try {
   await program.parseAsync();

@@ -16,14 +16,17 @@ export interface Area extends CompiledBoundary {
   rates: Rates;
   isTakingBookings: boolean;
   exclusionKeywords: string[];
+  sizeKm2: number;
   centre: LatLng;
   outline: number[][][][];
 }
 
 export interface AreaDirectory {
-  /** Smallest first. */
+  /** The latest added first. That one stands in wherever no stop says which area is meant. */
   list(db: Db): Promise<Area[]>;
   get(db: Db, areaId: string): Promise<Area>;
+  /** For a phone number typed without its country. */
+  defaultCountry(db: Db): Promise<string | null>;
   /** The smallest area that holds every stop. */
   holding(db: Db, stops: readonly LatLng[]): Promise<Area>;
 }
@@ -51,6 +54,7 @@ export function areaDirectory({ needsConfirmedRates }: Options): AreaDirectory {
       rates: row.rates,
       isTakingBookings: !row.is_paused && (row.rates_confirmed || !needsConfirmedRates),
       exclusionKeywords: row.exclusion_keywords,
+      sizeKm2: row.size_km2,
       centre: row.centre,
       outline: row.outline.coordinates,
     };
@@ -63,7 +67,7 @@ export function areaDirectory({ needsConfirmedRates }: Options): AreaDirectory {
     for (const { id, revision } of await db
       .selectFrom('areas')
       .select(['id', 'revision'])
-      .orderBy('size_km2')
+      .orderBy('number', 'desc')
       .execute()) {
       const cached = cache.get(id);
       areas.push(cached?.revision === revision ? cached : await load(db, id));
@@ -73,13 +77,14 @@ export function areaDirectory({ needsConfirmedRates }: Options): AreaDirectory {
 
   return {
     list,
+    defaultCountry: async (db) => (await list(db))[0]?.country ?? null,
     async get(db, areaId) {
       const area = (await list(db)).find(({ id }) => id === areaId);
       if (!area) throw new Refusal('not_found');
       return area;
     },
     async holding(db, stops) {
-      const areas = await list(db);
+      const areas = (await list(db)).sort((a, b) => a.sizeKm2 - b.sizeKm2);
       const firstOutside = areas.map((area) => stops.findIndex((stop) => !area.contains(stop)));
       const area = areas[firstOutside.indexOf(-1)];
       if (!area) throw new Refusal('outside_area', { stopIndex: Math.max(0, ...firstOutside) });

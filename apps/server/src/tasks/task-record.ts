@@ -79,7 +79,7 @@ export function awaitsReview(task: Pick<TaskRecord, 'category' | 'is_approved'>)
   return needsReview(task.category) && !task.is_approved;
 }
 
-export function isOpenOrder(payment: PaymentRecord): boolean {
+export function isOpenOrder(payment: Pick<PaymentRecord, 'kind' | 'status'>): boolean {
   return payment.kind !== 'refund' && (payment.status === 'created' || payment.status === 'authorized');
 }
 
@@ -89,4 +89,14 @@ export function quoteValidUntil({ quote, payments }: TaskRecord): Date {
     isOpenOrder(payment) && payment.pays_for === quote.id && payment.held_until ? [new Date(payment.held_until)] : [],
   );
   return latest(new Date(quote.valid_until), ...holds);
+}
+
+export function firstStop(task: TaskRecord): TaskRecord['stops'][number] {
+  const [stop] = task.stops;
+  if (!stop) throw new Error(`Task ${task.id} has no stops`);
+  return stop;
+}
+
+export function isTipped({ payments }: TaskRecord): boolean {
+  return payments.some(({ kind, is_applied }) => kind === 'tip' && is_applied);
 }

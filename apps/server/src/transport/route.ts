@@ -2,6 +2,7 @@ import {
   type EndpointKind,
   type EndpointName,
   type Endpoints,
+  isRefusal,
   type OutputOf,
   type ParsedInputOf,
   Refusal,
@@ -79,7 +80,7 @@ export async function replyNothing(): Promise<Record<string, never>> {
   return {};
 }
 
-interface TaskCall {
+export interface TaskCall {
   actor: Actor;
   input: { taskId: string };
 }
@@ -97,9 +98,11 @@ export function taskCommand<Name extends TaskCommandName>(
   name: Name,
   apply: (change: Change, input: ParsedInputOf<Name>) => Promise<unknown>,
 ): Route {
-  return command<TaskCommandName, unknown>(name, {
-    run: async (work, { actor, input }) =>
-      apply(await lockTask(work, input.taskId, actor), input as ParsedInputOf<Name>),
+  return command<TaskCommandName, null>(name, {
+    async run(work, { actor, input }) {
+      const result = await apply(await lockTask(work, input.taskId, actor), input as ParsedInputOf<Name>);
+      return isRefusal(result) ? result : null;
+    },
     reply: replyTask,
   });
 }

@@ -1,11 +1,9 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
-import { type Db, openDatabase } from '../../src/db/database';
+import type { Db } from '../../src/db/database';
 import { importArea } from '../../src/features/areas/import-area';
 import { importPlaces } from '../../src/features/areas/import-places';
 import { searchPlaces } from '../../src/geography/gazetteer';
+import { openTestDatabase } from '../support/database';
 
 export const box = (west, south, east, north) => [
   [west, south],
@@ -34,7 +32,7 @@ export const refusalOf = (attempt) =>
 
 /** One real database for the test file, with no areas or places at the start of each test. */
 export function useGeography() {
-  const dataDir = mkdtempSync(join(tmpdir(), 'errand-geography-'));
+  let database: Awaited<ReturnType<typeof openTestDatabase>>;
   const town = {
     db: undefined as unknown as Db,
     area: (geojson = TOWN, options = {}) =>
@@ -52,14 +50,12 @@ export function useGeography() {
       town.db.selectFrom('places').select(['address', 'lat', 'lng']).orderBy('lat').orderBy('lng').execute(),
   };
   beforeAll(async () => {
-    town.db = await openDatabase({ dataDir });
-  }, 60_000);
+    database = await openTestDatabase();
+    town.db = database.db;
+  });
   beforeEach(async () => {
     for (const table of ['places', 'place_words', 'areas'] as const) await town.db.deleteFrom(table).execute();
   });
-  afterAll(async () => {
-    await town.db.destroy();
-    rmSync(dataDir, { recursive: true });
-  });
+  afterAll(() => database.close());
   return town;
 }

@@ -29,7 +29,7 @@ export const areaEndpoints = {
     kind: 'query',
     method: 'GET',
     path: '/v1/areas',
-    summary: 'Service areas, smallest first',
+    summary: 'Service areas, the latest added first',
     access: 'anyone',
     input: PointQuery.partial(),
     output: z.object({ areas: z.array(AreaView) }),

@@ -3,6 +3,7 @@ import { booking, payment } from './booking';
 import { call } from './call';
 import { chat, photos } from './chat';
 import { category, common, field, mail, status } from './common';
+import { demo } from './demo';
 import { errors } from './errors';
 import { crash, feed, home, myTasks, tabs } from './home';
 import { earnings, partnerHome, partnerTask, whereabouts } from './partner';
@@ -26,6 +27,7 @@ export const en = {
   tabs,
   chat,
   common,
+  demo,
   errors,
   field,
   mail,

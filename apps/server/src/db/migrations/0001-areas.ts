@@ -1,6 +1,7 @@
 export const areas = `
 create table areas (
   id uuid primary key default gen_random_uuid(),
+  number integer generated always as identity,
   name text not null,
   revision integer not null default 1,
   timezone text not null,

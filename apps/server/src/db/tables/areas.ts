@@ -9,6 +9,7 @@ interface MultiPolygon {
 export interface AreaTables {
   areas: {
     id: Generated<string>;
+    number: Generated<number>;
     name: string;
     /** Raised by every change, so that each process knows when its cached boundary is old. */
     revision: Generated<number>;

@@ -1,5 +1,6 @@
-import { defaultAppConfig, Refusal } from '@errand/contract';
+import { Refusal } from '@errand/contract';
 import { HOUR_MS } from '@errand/domain';
+import { readFlags } from '../../db/flags';
 import { logAnalytics } from '../../events/analytics';
 import { type Limit, spendShared } from '../../transport/limits';
 import { type Route, route } from '../../transport/route';
@@ -9,11 +10,10 @@ const CRASHES_PER_ADDRESS: Limit = { name: 'crashes-per-address', count: 60, win
 
 export const platformRoutes: Route[] = [
   route('getConfig', async ({ db, areas, codes, settings }) => {
-    const flags = await db.selectFrom('flags').selectAll().execute();
     return {
-      flags: { ...defaultAppConfig.flags, ...Object.fromEntries(flags.map((flag) => [flag.name, flag.is_on])) },
+      flags: await readFlags(db),
       signInMethods: codes.kinds,
-      defaultCountry: (await areas.list(db))[0]?.country ?? null,
+      defaultCountry: await areas.defaultCountry(db),
       supportContact: settings.supportContact,
       tiles: settings.tiles,
       demo: settings.demo,

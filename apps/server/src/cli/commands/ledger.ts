@@ -1,0 +1,22 @@
+import type { Command } from 'commander';
+import { auditLedger } from '../../ledger/audit';
+import { withDatabase } from '../database';
+import { printResult, refuseCommand } from '../output';
+
+const MAX_FAULTS_SHOWN = 20;
+
+async function checkLedger(): Promise<void> {
+  const faults = await withDatabase(auditLedger);
+  if (faults.length === 0) return printResult({ isSound: true }, 'The ledger agrees with every payment and task.');
+  const lines = faults.slice(0, MAX_FAULTS_SHOWN).map(({ taskId, problem }) => `  Task ${taskId}: ${problem}.`);
+  throw refuseCommand('ledger_faulty', [`Faults in the ledger: ${faults.length}.`, ...lines].join('\n'));
+}
+
+export function addLedgerCommand(program: Command): void {
+  program
+    .command('ledger')
+    .description('inspect the ledger')
+    .command('check')
+    .description('compare the ledger with every payment and task')
+    .action(checkLedger);
+}

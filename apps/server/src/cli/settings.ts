@@ -1,0 +1,68 @@
+import { type AppConfig, IceServer } from '@errand/contract';
+import { z } from 'zod';
+import { refuseCommand } from './output';
+
+const DEFAULT_PORT = 4000;
+const MIN_SECRET_LENGTH = 32;
+
+/** One message, whatever is wrong with the value: what to set it to. */
+const needs = (what: string): { error: string } => ({ error: what });
+
+const shared = z.object({
+  PORT: z.coerce.number(needs('a port number')).int().min(0).max(65_535).default(DEFAULT_PORT),
+  SUPPORT_CONTACT: z.string().optional(),
+  MAP_TILE_URL: z
+    .string()
+    .regex(/^(none|https?:\/\/[^/]+\/.*\{z\}.*)$/, needs('a tile address with {z}, {x} and {y} in it, or none'))
+    .optional(),
+  ICE_SERVERS: z
+    .string()
+    .transform((list) => list.split(',').map((url) => ({ urls: [url.trim()] })))
+    .refine(
+      (servers) => servers.every((server) => IceServer.safeParse(server).success),
+      needs('STUN addresses separated by commas, as in stun:stun.example.org:3478'),
+    )
+    .optional(),
+  MAP_ATTRIBUTION: z.string().default('© OpenStreetMap contributors'),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'], needs('debug, info, warn, error or silent'))
+    .optional(),
+});
+
+export const DemoSettings = shared;
+
+export const ServeSettings = shared.extend({
+  DATABASE_URL: z
+    .string(needs('a Postgres address, as in postgres://user:password@host/database'))
+    .regex(/^postgres(ql)?:\/\//),
+  ERRAND_SECRET: z
+    .string(
+      needs(
+        `${MIN_SECRET_LENGTH} or more random characters, as from "openssl rand -hex 32", kept the same from then on`,
+      ),
+    )
+    .min(MIN_SECRET_LENGTH),
+  SMTP_URL: z
+    .string(needs('the mail server that sends sign-in codes, as in smtps://user:password@host:465'))
+    .regex(/^smtps?:\/\//),
+  MAIL_FROM: z.string(needs('the sender of sign-in codes, as in codes@example.com')).includes('@'),
+  PAYMENT_PROVIDER: z.literal('local', needs('local, which takes bookings but moves no money')),
+  HOST: z.string().default('0.0.0.0'),
+  PROXY_HOPS: z.coerce.number(needs('the number of proxies in front of the server')).int().min(0).default(0),
+});
+
+/** Names every setting that is missing or wrong, at once. Values are never echoed, since some are secrets. */
+export function readSettings<Schema extends z.ZodType>(schema: Schema): z.output<Schema> {
+  const given = Object.fromEntries(Object.entries(process.env).filter(([, value]) => value !== ''));
+  const parsed = schema.safeParse(given);
+  if (parsed.success) return parsed.data;
+  const problems = parsed.error.issues.map(({ path: [name], message }) => {
+    return `  ${String(name)} is ${String(name) in given ? 'not usable' : 'missing'}. Set it to ${message}.`;
+  });
+  throw refuseCommand('bad_settings', ['Can’t start with these settings:', ...new Set(problems)].join('\n'));
+}
+
+export function tilesOf(settings: z.output<typeof shared>, fallbackUrl = 'none'): AppConfig['tiles'] {
+  const url = settings.MAP_TILE_URL ?? fallbackUrl;
+  return url === 'none' ? null : { url, attribution: settings.MAP_ATTRIBUTION };
+}

@@ -1,0 +1,83 @@
+import type { AddressInfo } from 'node:net';
+import { areaDirectory } from '../geography/area-directory';
+import { positionBook } from '../geography/position-book';
+import { inProcessBus } from '../providers/bus';
+import { systemClock } from '../providers/clock';
+import { folderStore } from '../providers/files/folder-store';
+import { localPaymentProvider } from '../providers/payment/local-provider';
+import { secureRandom } from '../providers/random';
+import { createLog } from '../runtime/log';
+import type { Services } from '../runtime/services';
+import { createGate } from '../transport/gate';
+import { createHttpServer } from '../transport/http';
+import { serveLive } from '../transport/live';
+import { authenticator } from '../transport/sessions';
+import { serveWebApp } from '../transport/web-app';
+import { channels, routes } from '../workflows/routes';
+import { startSweep } from '../workflows/sweep';
+import { refuseCommand } from './output';
+
+/** What differs between the demo, a real service and a test. The rest has one usual form. */
+export type Parts = Pick<Services, 'db' | 'settings' | 'codes'> & Partial<Services>;
+
+export function assembleServices(parts: Parts): Services {
+  const { clock = systemClock, random = secureRandom, bus = inProcessBus() } = parts;
+  return {
+    clock,
+    random,
+    bus,
+    log: createLog(process.env.LOG_LEVEL ?? 'info'),
+    areas: areaDirectory({ needsConfirmedRates: !parts.settings.demo }),
+    positions: positionBook(bus, clock),
+    payments: localPaymentProvider(parts.db, clock, random),
+    files: folderStore(parts.settings.dataDir),
+    ...parts,
+  };
+}
+
+export interface Address {
+  host: string;
+  port: number;
+}
+
+export interface RunningServer {
+  port: number;
+  /** Does now whatever the timers would do next. */
+  catchUp(): Promise<void>;
+  /** Finishes the requests under way. The database stays open. */
+  stop(): Promise<void>;
+}
+
+export function explainListenFailure(error: NodeJS.ErrnoException, { host, port }: Address): Error {
+  const cause =
+    error.code === 'EADDRINUSE' ? 'another program is using it, perhaps a demo that is already running' : error.message;
+  const other = port === 4100 ? 4200 : 4100;
+  return refuseCommand(
+    'port_unavailable',
+    `Can’t listen on port ${port} of ${host}: ${cause}. Stop that program, or choose another port, as in PORT=${other} npm start.`,
+  );
+}
+
+export async function startServer(services: Services, address: Address): Promise<RunningServer> {
+  const authenticate = authenticator(services);
+  const app = createHttpServer(services, createGate(authenticate), routes);
+  const rechecking = await serveLive(app, { services, channels, authenticate });
+  await app.register((scope) => serveWebApp(scope, services.settings));
+  await app.listen(address).catch(async (error) => {
+    await app.close();
+    throw explainListenFailure(error, address);
+  });
+
+  const sweep = startSweep(services);
+  return {
+    port: (app.server.address() as AddressInfo).port,
+    async catchUp(): Promise<void> {
+      await sweep.run();
+      await rechecking.run();
+    },
+    async stop(): Promise<void> {
+      await app.close();
+      await sweep.stop();
+    },
+  };
+}

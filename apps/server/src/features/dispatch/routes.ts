@@ -1,0 +1,25 @@
+import { lockTask } from '../../tasks/change';
+import { command, type Route, replyNothing, replyTask, route } from '../../transport/route';
+import { acceptOffer, declineOffer, giveBack } from './assignment';
+import { goOffline, goOnline, readDuty } from './duty';
+
+export const dispatchRoutes: Route[] = [
+  route('getDuty', readDuty),
+  command('goOnline', { run: (work, { actor, input }) => goOnline(work, actor.userId, input), reply: readDuty }),
+  command('goOffline', { run: (work, { actor }) => goOffline(work, actor.userId), reply: readDuty }),
+
+  route('reportPosition', async ({ positions }, { actor, input }) => {
+    positions.report(actor.userId, input);
+    return {};
+  }),
+
+  command('acceptOffer', { run: (work, { actor, input }) => acceptOffer(work, actor, input.taskId), reply: replyTask }),
+  command('declineOffer', {
+    run: (work, { actor, input }) => declineOffer(work, actor, input.taskId),
+    reply: readDuty,
+  }),
+  command('giveBack', {
+    run: async (work, { actor, input }) => giveBack(await lockTask(work, input.taskId, actor)),
+    reply: replyNothing,
+  }),
+];

@@ -1,0 +1,66 @@
+import { Refusal } from '@errand/contract';
+import { codeEntry, isCodeLocked } from '@errand/domain';
+import { assertCanMove, type Change, logMilestone, move, record, tell } from '../../tasks/change';
+import { checkPartner, isUnderWay } from '../../tasks/partner-time';
+import { shareOut } from '../../tasks/settlement';
+import { minutesUntil } from '../../transport/limits';
+
+export async function setOff(change: Change): Promise<void> {
+  const { task } = change;
+  assertCanMove(change, 'set_off');
+  if (task.partner_id && (await checkPartner(change, task.partner_id, isUnderWay))) throw new Refusal('partner_busy');
+  await move(change, 'set_off');
+  tell(change, task.customer_id, { type: 'en_route' });
+}
+
+/** The first stop starts the task. After it, the others may be reached in any order. */
+export async function arriveAtStop(change: Change, stopIndex: number): Promise<void> {
+  const { tx, task, now } = change;
+  const stop = task.stops[stopIndex];
+  if (!stop) throw new Refusal('not_found');
+  if (stop.arrived_at) return;
+
+  if (stopIndex === 0) {
+    await move(change, 'arrive');
+    tell(change, task.customer_id, { type: 'on_task' });
+  } else {
+    if (task.status !== 'on_task') throw new Refusal('not_allowed_now');
+    await record(change, 'stop_reached');
+  }
+  await tx
+    .updateTable('stops')
+    .set({ arrived_at: now })
+    .where('task_id', '=', task.id)
+    .where('seq', '=', stopIndex)
+    .execute();
+}
+
+function lockRefusal({ task, now }: Change): Refusal | null {
+  const entry = codeEntry({ failures: task.code_failures, lastFailureAt: task.code_failed_at });
+  if (!isCodeLocked(entry, now)) return null;
+  return entry.lockedUntil
+    ? new Refusal('completion_code_locked', { minutes: minutesUntil(entry.lockedUntil, now) })
+    : new Refusal('completion_code_needs_staff');
+}
+
+/** A wrong code's refusal is returned, not thrown, so that the try is counted. */
+export async function completeTask(change: Change, code: string): Promise<Refusal | null> {
+  const { task, now } = change;
+  assertCanMove(change, 'complete');
+  const locked = lockRefusal(change);
+  if (locked) throw locked;
+
+  if (code !== task.completion_code) {
+    const failures = task.code_failures + 1;
+    await record(change, 'code_wrong', { code_failures: failures, code_failed_at: now });
+    const { triesLeft } = codeEntry({ failures, lastFailureAt: now });
+    return lockRefusal(change) ?? new Refusal('completion_code_wrong', { triesLeft });
+  }
+
+  await move(change, 'complete');
+  await shareOut(change);
+  tell(change, task.customer_id, { type: 'completed' });
+  tell(change, task.partner_id, { type: 'completed' });
+  await logMilestone(change, 'task_completed');
+  return null;
+}

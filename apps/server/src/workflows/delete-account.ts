@@ -1,0 +1,94 @@
+import { Refusal } from '@errand/contract';
+import { isAmong, liveStatuses, unpaidStatuses } from '@errand/domain';
+import { sql } from 'kysely';
+import { anyOf } from '../db/any-of';
+import type { Work } from '../events/work';
+import { eraseChats } from '../features/chat/writing';
+import { erasePhotos } from '../features/photos/erase';
+import { topics } from '../providers/bus';
+import { lockCustomer } from '../tasks/customer-lock';
+import { command, type Route, replyNothing } from '../transport/route';
+import { endSessions } from '../transport/sessions';
+
+/** Locks all the customer's tasks and gives their ids, once nothing about them is open. */
+async function lockSettledTasks({ tx }: Work, userId: string): Promise<string[]> {
+  const tasks = await tx
+    .selectFrom('tasks')
+    .select(['id', 'status'])
+    .where('customer_id', '=', userId)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  if (tasks.some(({ status }) => isAmong(status, liveStatuses))) throw new Refusal('account_has_open_task');
+
+  const taskIds = tasks.map(({ id }) => id);
+  const moving = await tx
+    .selectFrom('payments')
+    .select('id')
+    .where('task_id', '=', anyOf(taskIds))
+    .where((payment) => payment('status', '=', 'authorized').or(payment.and({ kind: 'refund', status: 'created' })))
+    .executeTakeFirst();
+  if (moving) throw new Refusal('account_has_open_refund');
+  return taskIds;
+}
+
+/** Leaves each task its category, times and amounts, for the payment records. */
+async function anonymiseTasks(work: Work, taskIds: string[]): Promise<void> {
+  const { tx, now } = work;
+  const ids = anyOf(taskIds);
+  await tx
+    .updateTable('tasks')
+    .set({ status: 'draft', discarded_at: now, due_at: null })
+    .where('id', '=', ids)
+    .where('status', 'in', unpaidStatuses)
+    .execute();
+  await tx
+    .updateTable('tasks')
+    .set({
+      version: sql`version + 1`,
+      description: '',
+      locality: '',
+      matched_exclusions: [],
+      photo_ids: [],
+      for_name: null,
+      on_site_name: null,
+      on_site_phone: null,
+      end_reason: null,
+      completion_code: null,
+    })
+    .where('id', '=', ids)
+    .execute();
+  await tx.deleteFrom('stops').where('task_id', '=', ids).execute();
+  await tx.updateTable('extra_charges').set({ reason: '' }).where('task_id', '=', ids).execute();
+  await tx.updateTable('ratings').set({ comment: null }).where('task_id', '=', ids).execute();
+
+  // An offer in a partner's feed names the locality.
+  const offered = await tx.deleteFrom('offers').where('task_id', '=', ids).returning('partner_id').execute();
+  await tx
+    .deleteFrom('feed_items')
+    .where('user_id', '=', anyOf(offered.map((offer) => offer.partner_id)))
+    .where(sql<string>`item ->> 'taskId'`, '=', ids)
+    .where(sql<boolean>`item -> 'event' ->> 'type' = 'offer'`)
+    .execute();
+  for (const taskId of taskIds) work.hint(topics.task(taskId));
+}
+
+async function deleteAccount(work: Work, userId: string): Promise<void> {
+  const { tx, now } = work;
+  await lockCustomer(work, userId);
+  const taskIds = await lockSettledTasks(work, userId);
+  await anonymiseTasks(work, taskIds);
+  await erasePhotos(work, userId, await eraseChats(work, taskIds));
+
+  await tx.deleteFrom('family_members').where('owner_id', '=', userId).execute();
+  await tx.deleteFrom('customer_profiles').where('user_id', '=', userId).execute();
+  await tx.deleteFrom('feed_items').where('user_id', '=', userId).execute();
+  await tx.deleteFrom('idempotency_keys').where('scope', '=', userId).execute();
+  await tx.updateTable('users').set({ phone: null, email: null, deleted_at: now }).where('id', '=', userId).execute();
+  await endSessions(work, userId);
+}
+
+export const deleteAccountRoute: Route = command('deleteAccount', {
+  run: (work, { actor }) => deleteAccount(work, actor.userId),
+  reply: replyNothing,
+});

@@ -1,0 +1,47 @@
+import type { Channels } from '../events/channel';
+import { accountRoutes } from '../features/accounts/routes';
+import { areaRoutes } from '../features/areas/routes';
+import { bookingRoutes } from '../features/booking/routes';
+import { callRoutes } from '../features/calls/routes';
+import { callChannel } from '../features/calls/signals';
+import { chatChannel } from '../features/chat/channel';
+import { chatRoutes } from '../features/chat/routes';
+import { dispatchRoutes } from '../features/dispatch/routes';
+import { earningsRoutes } from '../features/earnings/routes';
+import { feedChannel } from '../features/feed/channel';
+import { feedRoutes } from '../features/feed/routes';
+import { partnerLocationChannel, taskChannel } from '../features/fulfilment/channels';
+import { fulfilmentRoutes } from '../features/fulfilment/routes';
+import { paymentRoutes } from '../features/payments/routes';
+import { photoRoutes } from '../features/photos/routes';
+import { platformRoutes } from '../features/platform/routes';
+import { reviewRoutes } from '../features/review/routes';
+import type { Route } from '../transport/route';
+import { checkoutRoutes } from './checkout';
+import { deleteAccountRoute } from './delete-account';
+
+export const routes: Route[] = [
+  ...platformRoutes,
+  ...accountRoutes,
+  deleteAccountRoute,
+  ...areaRoutes,
+  ...bookingRoutes,
+  ...checkoutRoutes,
+  ...paymentRoutes,
+  ...dispatchRoutes,
+  ...fulfilmentRoutes,
+  ...callRoutes,
+  ...chatRoutes,
+  ...photoRoutes,
+  ...earningsRoutes,
+  ...feedRoutes,
+  ...reviewRoutes,
+];
+
+export const channels: Channels = {
+  task: taskChannel,
+  chat: chatChannel,
+  partner_location: partnerLocationChannel,
+  call: callChannel,
+  feed: feedChannel,
+};

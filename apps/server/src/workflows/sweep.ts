@@ -1,0 +1,50 @@
+import { HOUR_MS, SECOND_MS } from '@errand/domain';
+import { endDueCall } from '../features/calls/sessions';
+import { followUpPayments } from '../features/payments/follow-up';
+import { removeUnwantedFiles } from '../features/photos/files';
+import { topics } from '../providers/bus';
+import { type Repeater, repeat } from '../runtime/repeater';
+import type { Services } from '../runtime/services';
+import { serveDueTask } from './due-tasks';
+import { keepHouse } from './housekeeping';
+
+/** Each serves some due rows and tells whether more may be waiting. They run apart, so a slow provider delays no offer. */
+const dueWork: ((services: Services) => Promise<boolean>)[] = [
+  serveDueTask,
+  endDueCall,
+  followUpPayments,
+  removeUnwantedFiles,
+];
+
+/** Runs whatever has a due time on its row. Timers live in the database, so a restart loses none. */
+export function startSweep(services: Services): Repeater {
+  const { log, bus, positions, db } = services;
+  let isStopping = false;
+  const flushing = repeat(() => positions.flush(db), SECOND_MS, log);
+  const housekeeping = repeat(() => keepHouse(services), HOUR_MS, log);
+  const sweeps = dueWork.map((serve) =>
+    repeat(
+      async () => {
+        while (!isStopping && (await serve(services)));
+      },
+      SECOND_MS,
+      log,
+    ),
+  );
+  const stopListening = bus.listen(topics.due, () => {
+    for (const sweep of sweeps) void sweep.run();
+  });
+  void housekeeping.run();
+
+  return {
+    async run(): Promise<void> {
+      for (const job of [flushing, ...sweeps]) await job.run();
+    },
+    async stop(): Promise<void> {
+      isStopping = true;
+      stopListening();
+      await flushing.run();
+      await Promise.all([flushing, housekeeping, ...sweeps].map((job) => job.stop()));
+    },
+  };
+}

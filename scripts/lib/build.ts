@@ -1,0 +1,66 @@
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzipSync } from 'node:zlib';
+import { filesIn, root, runTool, unlessUpToDate } from './step';
+
+const serverDir = join(root, 'apps/server/dist/server');
+export const webDir = process.env.ERRAND_WEB_DIR ?? join(root, 'apps/server/dist/web');
+export const serverEntry = join(serverDir, 'main.js');
+
+const sharedSources = ['domain', 'contract', 'client', 'messages'].map((name) => `packages/${name}/src`);
+
+export function buildServer(): Promise<void> {
+  return unlessUpToDate(serverDir, ['apps/server/src', ...sharedSources], async () => {
+    const { build } = await import('esbuild');
+    rmSync(serverDir, { recursive: true, force: true });
+    await build({
+      entryPoints: [join(root, 'apps/server/src/cli/main.ts')],
+      outdir: serverDir,
+      bundle: true,
+      // Each command then loads only what it uses.
+      splitting: true,
+      format: 'esm',
+      platform: 'node',
+      target: 'node20',
+      plugins: [
+        {
+          name: 'bundle only our own packages',
+          setup: (bundler) =>
+            bundler.onResolve({ filter: /^[@a-z]/ }, ({ path, kind }) =>
+              path.startsWith('@errand/') || kind === 'entry-point' ? null : { external: true },
+            ),
+        },
+      ],
+    });
+  });
+}
+
+/** Once here, so that the server spends nothing on it per request. */
+async function precompress(file: string): Promise<void> {
+  const bytes = readFileSync(file);
+  const brotli = promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } });
+  writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+  writeFileSync(`${file}.br`, await brotli);
+}
+
+export async function exportApp(platforms: string[], outDir: string): Promise<void> {
+  const args = ['export', ...platforms.flatMap((platform) => ['--platform', platform]), '--output-dir', outDir];
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  if ((await runTool('expo', args, { cwd: join(root, 'apps/mobile'), env, stdio: ['ignore', 2, 2] })) !== 0) {
+    throw new Error(`The app could not be built for ${platforms.join(' and ')}.`);
+  }
+}
+
+export function buildWeb(): Promise<void> {
+  const appSources = ['src', 'assets', 'public', 'app.config.ts'].map((name) => `apps/mobile/${name}`);
+  return unlessUpToDate(webDir, [...appSources, ...sharedSources], async () => {
+    console.error('Building the app (about a minute the first time)…');
+    await exportApp(['web'], webDir);
+    await Promise.all(
+      filesIn(webDir)
+        .filter((file) => /\.(js|css)$/.test(file))
+        .map(precompress),
+    );
+  });
+}

@@ -1,0 +1,82 @@
+import { type BrowserContextOptions, chromium, type Page } from 'playwright-core';
+import { afterAll, afterEach, expect } from 'vitest';
+import { kmFromMarket } from '../../apps/server/test/support/errands';
+import type { Person } from '../../apps/server/test/support/people';
+import { useWorld } from '../../apps/server/test/support/use-world';
+import { webDir } from '../../scripts/lib/build';
+import { findChromium } from '../../scripts/lib/chromium';
+
+export { checkout, confirm, draftInput, kmFromMarket, LAKE, MARKET } from '../../apps/server/test/support/errands';
+
+const WAIT_MS = 30_000;
+
+export function launchChromium() {
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: [
+      // Tests reach nothing but loopback.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      '--use-fake-device-for-media-stream',
+      '--allow-loopback-in-peer-connection',
+    ],
+  });
+}
+
+interface OpenOptions extends BrowserContextOptions {
+  /** Where the device is. Without it, location is refused. */
+  at?: { lat: number; lng: number };
+  /** Runs before the first load, for routes and init scripts. */
+  prepare?: (page: Page) => Promise<unknown>;
+}
+
+/**
+ * The real server with the built web app, and Chromium. Each `open` is a separate phone. After each test the phones
+ * close and the town is emptied; an uncaught error in any page fails the test.
+ */
+export async function useStage(options = {}) {
+  const [world, browser] = await Promise.all([
+    useWorld({ isRealTime: true, ...options, settings: { webRoot: webDir, ...options.settings } }),
+    launchChromium(),
+  ]);
+  const pageErrors: string[] = [];
+
+  /** Signed in as `person`, or signed out with null. */
+  async function open(person: Person | null, path = '/', { at, prepare, permissions = [], ...rest }: OpenOptions = {}) {
+    const session = person && [
+      { name: 'errand.token', value: JSON.stringify({ token: person.token, account: person.account }) },
+    ];
+    const context = await browser.newContext({
+      baseURL: world.url,
+      viewport: { width: 390, height: 844 },
+      timezoneId: 'Asia/Kolkata',
+      reducedMotion: 'reduce',
+      storageState: { cookies: [], origins: [{ origin: world.url, localStorage: session ?? [] }] },
+      geolocation: at && { latitude: at.lat, longitude: at.lng },
+      permissions: at ? [...permissions, 'geolocation'] : permissions,
+      ...rest,
+    });
+    context.setDefaultTimeout(WAIT_MS);
+    const page = await context.newPage();
+    page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+    await prepare?.(page);
+    await page.goto(path);
+    return page;
+  }
+
+  const openPartner = (person: Person, path = '/', more: OpenOptions = {}) =>
+    open(person, path, { at: kmFromMarket(1), ...more });
+
+  afterEach(async () => {
+    await Promise.all(browser.contexts().map((context) => context.close()));
+    expect(pageErrors.splice(0)).toEqual([]);
+  });
+  afterAll(() => browser.close());
+  return { world, browser, open, openPartner };
+}
+
+/** Waits for text to be on the screen in front. Screens behind it in the stack stay in the page, hidden. */
+export const see = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true }).first().waitFor();
+
+export const press = (page: Page, name: string | RegExp, role: 'button' | 'tab' | 'radio' = 'button') =>
+  page.getByRole(role, { name }).first().click();

@@ -1,0 +1,17 @@
+import { defineConfig } from 'vitest/config';
+
+const exclude = ['**/node_modules/**'];
+const globalSetup = ['apps/server/test/support/global-setup.ts'];
+// Generous, because they only bound a failure: no test waits for time to pass.
+const patient = { testTimeout: 90_000, hookTimeout: 90_000, expect: { poll: { timeout: 20_000, interval: 25 } } };
+
+export default defineConfig({
+  test: {
+    globalSetup,
+    projects: [
+      { test: { name: 'unit', include: ['{packages,apps}/*/src/**/*.test.ts'], exclude, ...patient } },
+      { test: { name: 'server', include: ['apps/server/test/**/*.test.ts'], exclude, ...patient } },
+      { test: { name: 'browser', include: ['tests/**/*.test.ts'], exclude, ...patient } },
+    ],
+  },
+});
