@@ -3,11 +3,12 @@ import { useConfig } from '@/data/config';
 import { cacheDuty } from '@/data/duty';
 import { useCommand } from '@/data/useCommand';
 import { locatePartner } from '@/data/whereabouts';
+import { askToNotify } from '@/device';
 
 /** Going online starts from a position. Without one the partner stays offline, and the location notice says why. */
 export function useOnlineSwitch(): UseMutationResult<void, Error, boolean> {
   const isDemo = useConfig().demo !== null;
-  const goOnline = useCommand('goOnline');
+  const goOnline = useCommand('goOnline', { onSuccess: () => void askToNotify() });
   const goOffline = useCommand('goOffline');
   return useMutation({
     mutationFn: async (wantsOnline: boolean) => {
