@@ -17,6 +17,7 @@ export interface OutboxOptions {
   onChange?(messages: Outgoing[]): void;
   /** Called just before the message leaves the outbox. */
   onSent?(taskId: string, message: Message): void;
+  onRefused?(message: Outgoing): void;
 }
 
 const FIRST_RETRY_MS = 1000;
@@ -140,7 +141,8 @@ export class Outbox {
       const isPassing = isRefusal(error, 'offline', 'unavailable', 'rate_limited', 'unauthenticated');
       const mayPass = code === 'internal' && ++this.serverFaults < MAX_SERVER_FAULTS;
       if (isPassing || mayPass || !this.stopListening) throw error;
-      return this.amend(message.id, () => ({ refusal: { code, details } }));
+      await this.amend(message.id, () => ({ refusal: { code, details } }));
+      return this.options.onRefused?.(message);
     }
     return this.discard(message.id);
   }

@@ -4,7 +4,8 @@ import { ActivityIndicator, Image, StyleSheet, View, type ViewStyle } from 'reac
 import { usePhoto } from '@/data/photos';
 import { Icon, radius, space, Touchable, useTheme } from '@/ui';
 
-export const TILE_SIDE = 88;
+/** Four fit across a small phone. */
+export const TILE_SIDE = 76;
 
 type TileProps = { uri?: string; isLoading?: boolean; style?: ViewStyle };
 

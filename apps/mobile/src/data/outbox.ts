@@ -1,7 +1,8 @@
 import { Outbox, type OutboxStore, type Outgoing } from '@errand/client';
+import { t } from '@errand/messages';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { heldFiles, newId, storage } from '@/device';
+import { heldFiles, newId, storage, toast } from '@/device';
 import { cacheSentMessage } from './chat';
 import { client } from './client';
 
@@ -40,6 +41,8 @@ export function runOutbox(storagePrefix: string): () => void {
     newId,
     onChange: (messages) => useOutboxState.setState({ messages }),
     onSent: cacheSentMessage,
+    // Its writer may have left the chat long ago.
+    onRefused: () => toast(t('chat.notSentToast'), 'error'),
   });
   useOutboxState.setState({ outbox, store });
   void outbox.start();

@@ -3,7 +3,7 @@ import { endedStatuses, heldStatuses, isAmong } from '@errand/domain';
 import { t } from '@errand/messages';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CallButton } from '@/components/CallButton';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { OfflineBadge } from '@/components/OfflineBadge';
@@ -11,7 +11,7 @@ import { useChat } from '@/data/chat';
 import { useOutgoing } from '@/data/outbox';
 import { useSession } from '@/data/session';
 import { useTask } from '@/data/tasks';
-import { EmptyState, Notice, Row, Screen, SkeletonRows, space } from '@/ui';
+import { Divider, EmptyState, Notice, Row, Screen, SkeletonRows, size, space } from '@/ui';
 import { Composer } from './Composer';
 import { chatRows } from './chatRows';
 import { MessageList } from './MessageList';
@@ -53,7 +53,7 @@ export function ChatScreen(): ReactNode {
     }
     if (!chat) {
       return (
-        <View style={{ padding: space.lg }}>
+        <View style={{ paddingHorizontal: space.lg, paddingVertical: size.touch }}>
           {error ? <ErrorNotice error={error} onRetry={refetch} /> : <SkeletonRows />}
         </View>
       );
@@ -68,7 +68,7 @@ export function ChatScreen(): ReactNode {
       back
       compact
       scroll={false}
-      title={otherName ?? t('chat.title')}
+      title={(!isGone && otherName) || t('chat.title')}
       subtitle={
         task && t('chat.subtitle', { category: t(`category.${task.category}`), status: t(`status.${task.status}`) })
       }
@@ -81,10 +81,17 @@ export function ChatScreen(): ReactNode {
       }
       footer={canSend ? <Composer taskId={taskId} side={side} /> : note && <Notice icon="lock" message={note} />}
     >
-      <Row justify="center">
-        <OfflineBadge />
-      </Row>
-      {content()}
+      <Divider />
+      <View style={{ flex: 1 }}>
+        <Row justify="center" style={styles.overlay}>
+          <OfflineBadge />
+        </Row>
+        {content()}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', top: space.sm, right: 0, left: 0, zIndex: 1, pointerEvents: 'none' },
+});

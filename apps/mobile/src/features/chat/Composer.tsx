@@ -1,8 +1,8 @@
 import type { NewMessage } from '@errand/client';
 import { isHeic, MessageBody } from '@errand/contract';
 import { t } from '@errand/messages';
-import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, type TextInput } from 'react-native';
 import { PhotoTile, Removable } from '@/components/PhotoTile';
 import { usePhotoPicker } from '@/components/usePhotoPicker';
 import { currentOutbox } from '@/data/outbox';
@@ -35,6 +35,7 @@ function Shelf({ children }: { children: ReactNode }): ReactNode {
 
 export function Composer({ taskId, side }: { taskId: string; side: 'customer' | 'partner' }): ReactNode {
   const [text, setText] = useTypedText(taskId);
+  const input = useRef<TextInput>(null);
   const [attachments, setAttachments] = useState<Attachment[]>([]);
   const [isStorageFull, setIsStorageFull] = useState(false);
   const picker = usePhotoPicker(attachments.length, (photo) => setAttachments((held) => [...held, attach(photo)]));
@@ -57,6 +58,8 @@ export function Composer({ taskId, side }: { taskId: string; side: 'customer' | 
   /** Each photo is a message, and the text goes under the last. */
   function send(): void {
     if (!canSend) return;
+    // In a browser the button takes the focus, which would close the keyboard between messages.
+    if (body) input.current?.focus();
     setText('');
     setAttachments([]);
     if (attachments.length === 0) queue({ body }, () => setText(text));
@@ -109,7 +112,7 @@ export function Composer({ taskId, side }: { taskId: string; side: 'customer' | 
           disabled={!picker.hasRoom}
           onPress={() => picker.pick('library')}
         />
-        <MessageInput text={text} onType={setText} onSend={send} trailing={text ? null : camera} />
+        <MessageInput ref={input} text={text} onType={setText} onSend={send} trailing={text ? null : camera} />
         <IconButton icon="arrow-up" variant="filled" label={t('chat.send')} disabled={!canSend} onPress={send} />
       </Row>
     </Column>

@@ -1,5 +1,5 @@
 import { t } from '@errand/messages';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputKeyPressEvent, View } from 'react-native';
 import { Row, size, space, Text, useTheme } from '@/ui';
 
@@ -11,9 +11,15 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
   return Platform.OS === 'web' && key === 'Enter' && !shiftKey && !isComposing && matchMedia('(hover: hover)').matches;
 }
 
-type Props = { text: string; onType: (text: string) => void; onSend: () => void; trailing: ReactNode };
+type Props = {
+  text: string;
+  onType: (text: string) => void;
+  onSend: () => void;
+  trailing: ReactNode;
+  ref: Ref<TextInput>;
+};
 
-export function MessageInput({ text, onType, onSend, trailing }: Props): ReactNode {
+export function MessageInput({ text, onType, onSend, trailing, ref }: Props): ReactNode {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const frame = { backgroundColor: colors.surface, borderColor: isFocused ? colors.accent : colors.outline };
@@ -23,6 +29,7 @@ export function MessageInput({ text, onType, onSend, trailing }: Props): ReactNo
         {/* Gives the field the height of its text, since a browser's does not grow or shrink by itself. */}
         <Text aria-hidden style={[styles.text, { opacity: 0 }]}>{`${text}\u200b`}</Text>
         <TextInput
+          ref={ref}
           multiline
           aria-label={t('chat.field')}
           placeholder={t('chat.field')}

@@ -108,7 +108,11 @@ export function MessageRow({ row, otherName, canSend, onOpenPhoto }: Props): Rea
           />
         ) : null}
         <View accessible role="article" aria-label={spoken} style={styles.words}>
-          {body ? <Text selectable>{body}</Text> : null}
+          {body ? (
+            <Text selectable style={styles.body}>
+              {body}
+            </Text>
+          ) : null}
           <Row gap="xs" style={styles.stamp}>
             <Text variant="caption" tabular color={hasArrived ? 'muted' : ink}>
               {hasArrived ? time : state}
@@ -134,6 +138,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
   },
+  // Lets a browser break a word that is wider than the bubble, such as a link.
+  body: { minWidth: 0, maxWidth: '100%' },
   stamp: { marginLeft: 'auto' },
   notSent: { alignSelf: 'flex-end', maxWidth: '85%', paddingTop: space.xs },
   action: { justifyContent: 'center' },

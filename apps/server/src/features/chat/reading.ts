@@ -25,11 +25,11 @@ async function openChat({ db, actor, taskId }: Reader): Promise<Pick<ChatUpdate,
     .selectFrom('tasks')
     .leftJoin('chats', 'chats.task_id', 'tasks.id')
     .select(['customer_id', 'partner_id', 'discarded_at', 'status', 'chats.seq'])
-    .select(unreadCount(taskId, actor.userId).as('unread'))
+    .select(unreadCount(actor).as('unread'))
     .where('tasks.id', '=', taskId)
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
   authoriseReader(task, actor);
-  return { seq: task.seq ?? 0, unreadCount: actor.role === 'staff' ? 0 : task.unread };
+  return { seq: task.seq ?? 0, unreadCount: task.unread };
 }
 
 /** The newest page of those that match. No partner ever gets what passed between the customer and another. */

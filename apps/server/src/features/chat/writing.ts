@@ -8,6 +8,7 @@ import type { Actor } from '../../runtime/actor';
 import { attachPhotos } from '../../tasks/attach-photos';
 import { type Change, lockTask, tell } from '../../tasks/change';
 import { authorise } from '../../tasks/task-record';
+import { isUnreadBy } from '../../tasks/unread-messages';
 import { authoriseReader, selectMessages } from './reading';
 
 type NewMessage = ParsedInputOf<'sendMessage'>;
@@ -73,9 +74,7 @@ export async function markRead(work: Work, actor: Actor, taskId: string, upToSeq
     .select('seq')
     .where('task_id', '=', taskId)
     .where('seq', '<=', upToSeq)
-    .where('read_at', 'is', null)
-    .where('sender_id', '<>', actor.userId)
-    .$if(actor.role === 'partner', (query) => query.where('partner_id', '=', actor.userId))
+    .where(isUnreadBy(actor))
     .execute();
   if (unread.length === 0) return;
   await work.tx

@@ -4,6 +4,7 @@ import type { Db } from '../../db/database';
 import { transact, type Work } from '../../events/work';
 import type { Services } from '../../runtime/services';
 import { keptUntil } from '../../tasks/attach-photos';
+import { lockCustomer } from '../../tasks/customer-lock';
 import { type Limit, spendShared } from '../../transport/limits';
 import { fileKey, photoSizes } from './files';
 import { reEncode } from './re-encode';
@@ -18,15 +19,9 @@ async function findOwn(db: Db, ownerId: string, photoId: string): Promise<Photo 
   return photo && { id: photo.id, width: photo.width, height: photo.height };
 }
 
-async function claimFiles({ tx, now }: Work, ownerId: string, fileId: string, photo: Photo): Promise<Photo> {
-  // Waits for a deletion of the account, which would not see this photo.
-  await tx
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', ownerId)
-    .where('deleted_at', 'is', null)
-    .forShare()
-    .executeTakeFirstOrThrow(() => new Refusal('unauthenticated'));
+async function claimFiles(work: Work, ownerId: string, fileId: string, photo: Photo): Promise<Photo> {
+  const { tx, now } = work;
+  await lockCustomer(work, ownerId);
   const { numInsertedOrUpdatedRows: isFirst } = await tx
     .insertInto('photos')
     .values({ ...photo, owner_id: ownerId, file_id: fileId, kept_until: keptUntil(now) })
