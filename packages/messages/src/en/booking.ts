@@ -67,7 +67,7 @@ export const booking = {
       'Partners don’t do specialist repairs, electrical work, plumbing, carpentry, professional cleaning, medical or personal care, or full moving and packing.',
   },
   locations: {
-    title: 'Where should your partner go?',
+    title: 'Where to?',
     search: 'Search for an address',
     firstPlaceholder: 'Search for a place or street',
     nextPlaceholder: 'Add another stop',
@@ -82,7 +82,7 @@ export const booking = {
     denied: 'Location is off for this app. You can still search for the address.',
     unavailable: 'We couldn’t find your position. Search for the address instead.',
     near: 'Near {{address}}',
-    pin: 'Pin at {{lat}}, {{lng}}',
+    pin: 'Map pin, {{latitude}}, {{longitude}}',
     needStop: 'Add at least one stop',
     full: 'That’s the most for one task: {{max}} stops.',
     route: '{{distance}} · about {{duration}} of travel',
@@ -93,7 +93,7 @@ export const booking = {
     moveUp: 'Move stop {{number}} up',
     moveDown: 'Move stop {{number}} down',
     remove: 'Remove stop {{number}}',
-    removeOutside: 'Remove stop {{number}} to continue',
+    removeOutside: 'Not available here yet. Remove stop {{number}} to continue.',
     outsideHint: 'Every stop must be inside one service area. We serve {{areas}}.',
   },
   timing: {
@@ -131,7 +131,7 @@ export const booking = {
     extras: 'Extra charges may apply if the task runs longer or changes. Nothing is charged unless you approve it.',
     cancellation:
       'Cancel free until a partner is assigned. After that, and until they arrive, the {{fee}} base fee is kept and the rest refunded.',
-    deadline: 'If no partner accepts by {{when}}, we cancel and refund you in full.',
+    deadline: 'Search deadline: {{when}}. If no partner accepts by then, we cancel and refund you in full.',
     deadlineAsap: 'If no partner accepts within 10 minutes, we cancel and refund you in full.',
     approved: 'Your request is approved. Changing its description, photos or stops sends it back for review.',
     priceChanged: 'The price changed from {{before}} to {{now}}. Please check it before you pay.',

@@ -5,7 +5,7 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { AreaMap } from '@/components/AreaMap';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { useAreas } from '@/data/areas';
-import { currentDraft, type DraftStop, editDraft, updateDraft } from '@/data/bookingDraft';
+import { currentDraft, type DraftStop, editDraft } from '@/data/bookingDraft';
 import { useRoutePreview } from '@/data/planning';
 import { newId } from '@/device';
 import { Column, Icon, Notice, Row, Text } from '@/ui';
@@ -23,7 +23,11 @@ function Locations({ draft }: StepProps): ReactNode {
   const outsideIndex = isRefusal(error, 'outside_area') ? Number(error.details.stopIndex) : null;
   const pins = useMemo(() => toPins(stops), [stops]);
 
-  useEffect(() => route && updateDraft(taskId, { travelMinutes: route.travelMinutes }), [taskId, route]);
+  // Until the customer picks a duration, it follows the travel time.
+  const isTravelTimeStale = draft.estimatedMinutes === null && route?.travelMinutes !== draft.travelMinutes;
+  useEffect(() => {
+    if (route && isTravelTimeStale) editDraft(taskId, { travelMinutes: route.travelMinutes });
+  }, [taskId, route, isTravelTimeStale]);
 
   function setStops(changed: DraftStop[]): void {
     editDraft(taskId, { stops: changed });
@@ -64,12 +68,13 @@ function Locations({ draft }: StepProps): ReactNode {
   );
   return (
     <StepScreen draft={draft} step="locations" footer={footer}>
-      {stops.length < MAX_STOPS ? (
-        <AddStop areaId={areaId} stops={stops} onAdd={add} />
-      ) : (
-        <Notice message={t('booking.locations.full', { max: MAX_STOPS })} />
-      )}
       <Column>
+        {stops.length < MAX_STOPS ? (
+          <AddStop areaId={areaId} stops={stops} onAdd={add} />
+        ) : (
+          <Notice message={t('booking.locations.full', { max: MAX_STOPS })} />
+        )}
+        <AreaMap height={stops.length > 0 ? 180 : 280} areaId={areaId} stops={pins} />
         {stops.map((stop, index) => (
           <StopCard
             key={stop.key}
@@ -82,7 +87,6 @@ function Locations({ draft }: StepProps): ReactNode {
             onRemove={() => setStops(stops.filter((each) => each !== stop))}
           />
         ))}
-        <AreaMap height={220} areaId={areaId} stops={pins} />
       </Column>
     </StepScreen>
   );

@@ -14,7 +14,7 @@ export async function spotAt(point: LatLng): Promise<Spot> {
   const address =
     place && place.distanceKm <= NEAR_KM
       ? t('booking.locations.near', { address: place.address })
-      : t('booking.locations.pin', { lat: point.lat.toFixed(4), lng: point.lng.toFixed(4) });
+      : t('booking.locations.pin', { latitude: point.lat.toFixed(4), longitude: point.lng.toFixed(4) });
   return { ...point, address, placeId: null };
 }
 

@@ -30,14 +30,16 @@ export function Saving({ draft }: StepProps): ReactNode {
       if (isRefusal(error, 'not_allowed_now')) updateDraft(taskId, { isOnServer: true, hasUnsentEdits: false });
     },
   });
-  const send = (): void => save.mutate(toDraftInput(draft));
+  const input = toDraftInput(draft);
+  const inputKey = JSON.stringify(input);
+  const send = (): void => save.mutate(input);
 
   const sendIfUseful = useEffectEvent((isLinkDown: boolean): void => {
     if (!incomplete && !(isLinkDown && isRefusal(save.error, 'offline'))) send();
   });
   useEffect(() => {
-    if (isFocused) sendIfUseful(isOffline);
-  }, [isFocused, isOffline]);
+    if (isFocused && inputKey) sendIfUseful(isOffline);
+  }, [isFocused, isOffline, inputKey]);
 
   const isStuck = Boolean(incomplete || save.error);
   const footer = (

@@ -31,7 +31,7 @@ function Lines({ icon, title, details }: { icon: IconName; title: string; detail
   return (
     <Row align="flex-start">
       <Icon name={icon} size={24} />
-      <Column grow gap="none">
+      <Column grow gap="xs">
         <Text bold>{title}</Text>
         {details.filter(Boolean).map((detail) => (
           <Text key={detail} variant="secondary" color="muted" numberOfLines={3}>
