@@ -80,3 +80,5 @@ export const see = (page: Page, text: string | RegExp) =>
 
 export const press = (page: Page, name: string | RegExp, role: 'button' | 'tab' | 'radio' = 'button') =>
   page.getByRole(role, { name }).first().click();
+
+export const pathOf = (page: Page) => new URL(page.url()).pathname;

@@ -2,12 +2,11 @@ import type { FeedEvent, FeedItem, OutputOf } from '@errand/contract';
 import type { Role } from '@errand/domain';
 import { type InfiniteData, type UseInfiniteQueryResult, useInfiniteQuery } from '@tanstack/react-query';
 import { api } from './client';
+import { feedKey } from './feedEvents';
 import { queryClient } from './queryClient';
 import { useSession } from './session';
 
 type FeedPage = OutputOf<'listFeed'>;
-
-const feedKey = ['feed'] as const;
 
 export function useFeed(): UseInfiniteQueryResult<InfiniteData<FeedPage>> {
   return useInfiniteQuery({

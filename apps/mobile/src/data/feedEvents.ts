@@ -4,6 +4,8 @@ import { client } from './client';
 import { queryClient } from './queryClient';
 import { refreshTaskLists, taskKey } from './tasks';
 
+export const feedKey = ['feed'] as const;
+
 const listeners = new Set<(item: FeedItem) => void>();
 
 /** Calls back once for each item that reaches the feed while the app is open, those missed during a drop included. */
@@ -23,6 +25,11 @@ export function followFeed(userId: string): () => void {
   return client.live.follow('feed', userId, {
     onEvent({ items, isGap }) {
       if (isGap) void queryClient.invalidateQueries();
+      // The subscription starts here, so anything since the lists were fetched would go unheard.
+      else if (items.length === 0) {
+        refreshTaskLists();
+        void queryClient.invalidateQueries({ queryKey: feedKey });
+      }
       for (const item of items) {
         if (item.event.type === 'message') refreshTaskLists();
         if (!ASIDES.includes(item.event.type)) {

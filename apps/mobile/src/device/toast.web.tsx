@@ -17,7 +17,7 @@ export function ToastHost({ dark }: ToastHostProps): ReactNode {
     <Toaster
       position="top-center"
       offset={{ top: 6 }}
-      mobileOffset={{ top: 6, left: BAR_BUTTON_WIDTH, right: BAR_BUTTON_WIDTH }}
+      mobileOffset={{ top: 6, left: 0, right: 0 }}
       theme={dark ? 'dark' : 'light'}
       toastOptions={{
         style: {

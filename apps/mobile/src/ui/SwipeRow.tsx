@@ -1,12 +1,13 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import type { IconName } from './icons';
 import { Row } from './layout';
+import { IsSwiping } from './Touchable';
 import { useTheme } from './theme';
-import { radius } from './tokens';
+import { motionMs, radius } from './tokens';
 
 type SwipeRowProps = {
   /** Names the action and its object, such as "Delete Asha". */
@@ -20,11 +21,14 @@ type SwipeRowProps = {
 export function SwipeRow({ actionLabel, icon = 'trash', onAction, children }: SwipeRowProps): ReactNode {
   const { colors } = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
+  const [isSwiping, setSwiping] = useState(false);
   return (
     <Swipeable
       ref={swipeable}
       overshootRight={false}
       rightThreshold={64}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableWillClose={() => setTimeout(() => setSwiping(false), motionMs)}
       onSwipeableOpen={() => {
         swipeable.current?.close();
         onAction();
@@ -36,8 +40,10 @@ export function SwipeRow({ actionLabel, icon = 'trash', onAction, children }: Sw
       )}
     >
       <Row gap="xs" style={{ backgroundColor: colors.background }}>
-        <View style={{ flex: 1 }}>{children}</View>
-        <IconButton icon={icon} label={actionLabel} onPress={onAction} />
+        <IsSwiping value={isSwiping}>
+          <View style={{ flex: 1 }}>{children}</View>
+          <IconButton icon={icon} label={actionLabel} onPress={onAction} />
+        </IsSwiping>
       </Row>
     </Swipeable>
   );

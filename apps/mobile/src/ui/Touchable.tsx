@@ -1,16 +1,21 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { size } from './tokens';
+
+/** True inside something that is being swiped. In a browser, letting go would otherwise count as a tap. */
+export const IsSwiping = createContext(false);
 
 type TouchableProps = Omit<PressableProps, 'style'> & { label: string; style?: StyleProp<ViewStyle> };
 
 /** The base of everything that can be tapped: named, large enough for a thumb, and dimmed while pressed. */
-export function Touchable({ label, role = 'button', style, ...rest }: TouchableProps): ReactNode {
+export function Touchable({ label, role = 'button', style, onPress, ...rest }: TouchableProps): ReactNode {
+  const isSwiping = use(IsSwiping);
   return (
     <Pressable
       role={role}
       aria-label={label}
       style={({ pressed }) => [{ minHeight: size.touch, minWidth: size.touch }, style, pressed && { opacity: 0.65 }]}
+      onPress={isSwiping ? undefined : onPress}
       {...rest}
     />
   );

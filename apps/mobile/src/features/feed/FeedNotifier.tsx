@@ -25,7 +25,7 @@ export function FeedNotifier({ role }: { role: Role }): ReactNode {
     const href = destinationOf(item, role);
     const isOnScreen = href.includes(item.taskId) ? pathname.startsWith(href) : pathname === href;
     // A call rings over whatever screen is open.
-    if (isInForeground() && (isOnScreen || event.type === 'incoming_call')) return;
+    if (isInForeground() && (isOnScreen || pathname.endsWith('/updates') || event.type === 'incoming_call')) return;
 
     const category = t(`category.${item.category}`);
     const isShown = await notify({ title: news, body: category, href });

@@ -2,7 +2,6 @@ import { defaultAppConfig } from '@errand/contract';
 import { t } from '@errand/messages';
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { CodeStep } from '@/components/CodeStep';
 import { IdentifierField, useCodeRequest } from '@/components/IdentifierField';
 import { useConfigQuery } from '@/data/config';
@@ -15,15 +14,11 @@ import { SignInFailure } from './SignInFailure';
 import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 import { WelcomeScene } from './WelcomeScene';
 
-/** Below this, the picture would push the field out of sight. */
-const MIN_HEIGHT_FOR_SCENE = 700;
-
 export function SignInScreen(): ReactNode {
   const queries = useQueryClient();
   const config = useConfigQuery();
   const request = useCodeRequest();
   const isKeyboardOpen = useIsKeyboardOpen();
-  const isTall = useWindowDimensions().height >= MIN_HEIGHT_FOR_SCENE;
   const [chosen, choose] = useState<SignInMethod>();
   const methods = (config.data ?? defaultAppConfig).signInMethods;
   const method = methods.find((offered) => offered === chosen) ?? methods[0] ?? 'email';
@@ -70,7 +65,7 @@ export function SignInScreen(): ReactNode {
   );
   return (
     <Screen footer={footer}>
-      {isTall && !isKeyboardOpen && !failure && !isStaff ? <WelcomeScene /> : null}
+      {!isKeyboardOpen && !failure && !isStaff ? <WelcomeScene /> : null}
       <Column gap="xs">
         <Text variant="secondary" bold color="accent">
           {t('common.appName')}

@@ -1,14 +1,20 @@
 import type { Category } from '@errand/domain';
 import { t } from '@errand/messages';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { G, Path, Rect } from 'react-native-svg';
 import { categoryIcons } from '@/components/categoryIcons';
 import { floatingShadow, Icon, Row, radius, space, Text, useTheme } from '@/ui';
 
 const WIDTH = 328;
 const HEIGHT = 168;
 const PIN = 40;
+
+/** The picture takes what the words and the form leave, so that the field is always in sight. */
+const FORM_HEIGHT = 530;
+const MIN_HEIGHT = 108;
+const MAX_HEIGHT = 220;
 
 const STREETS =
   'M-10 124H340M-10 46H340M44-10V180M124-10V180M222-10V180M286-10V180M124 86H340M-10 20L44 46M222 124L270 180';
@@ -35,15 +41,21 @@ function Pin({ x, y, ground, children }: PinProps): ReactNode {
 /** A partner on the way from a shop to a home: what the app does, before any words. */
 export function WelcomeScene(): ReactNode {
   const { colors, tints } = useTheme();
+  const insets = useSafeAreaInsets();
+  const room = useWindowDimensions().height - insets.top - insets.bottom - FORM_HEIGHT;
+  if (room < MIN_HEIGHT) return null;
   return (
-    <View aria-hidden style={[styles.scene, { backgroundColor: colors.accentSoft }]}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+    <View
+      aria-hidden
+      style={[styles.scene, { height: Math.min(room, MAX_HEIGHT), backgroundColor: colors.accentSoft }]}
+    >
+      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
         <G fill={colors.accent} opacity={0.1}>
           <Rect x={56} y={72} width={56} height={40} rx={8} />
           <Rect x={136} y={136} width={74} height={44} rx={8} />
           <Rect x={234} y={-10} width={40} height={44} rx={8} />
           <Rect x={298} y={98} width={40} height={16} rx={6} />
-          <Circle cx={172} cy={86} r={34} />
+          <Rect x={136} y={-10} width={74} height={44} rx={8} />
         </G>
         <G fill="none" strokeLinecap="round">
           <Path d={STREETS} stroke={colors.background} strokeWidth={9} opacity={0.85} />
@@ -74,7 +86,7 @@ export function WelcomeScene(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  scene: { width: '100%', aspectRatio: WIDTH / HEIGHT, borderRadius: radius.sheet, overflow: 'hidden' },
+  scene: { borderRadius: radius.sheet, overflow: 'hidden' },
   pin: {
     position: 'absolute',
     width: PIN,
