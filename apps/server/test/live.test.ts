@@ -1,0 +1,145 @@
+import { once } from 'node:events';
+import { CLOSE_UNAUTHENTICATED, LIVE_PATH } from '@errand/contract';
+import { HOUR_MS, MINUTE_MS } from '@errand/domain';
+import { afterEach, describe, expect, test, vi } from 'vitest';
+import WebSocket from 'ws';
+import { kmFromMarket } from './support/errands';
+import { refusal, useWorld } from './support/use-world';
+
+const world = await useWorld();
+afterEach(() => vi.restoreAllMocks());
+
+const feedTypes = ({ events }) => events.flatMap(({ items }) => items.map(({ event }) => event.type));
+const latitudes = ({ events }) => events.flatMap(({ position }) => (position ? [position.lat] : []));
+
+async function assigned(overrides = {}) {
+  const [customer, partner] = [await world.customer(), await world.partner()];
+  return { customer, partner, taskId: (await world.bookUntil('assigned', customer, partner, overrides)).id };
+}
+
+test('each side hears the task as its own view, the same as a request gives', async () => {
+  const { customer, partner, taskId } = await assigned();
+  const heard = [customer, partner].map((person) => person.follow('task', taskId));
+  await partner.api.setOff({ taskId });
+  const partnersView = await partner.api.arriveAtStop({ taskId, stopIndex: 0 });
+  await expect
+    .poll(() => heard.map(({ events }) => events.at(-1)))
+    .toEqual([await customer.api.getTask({ taskId }), partnersView]);
+});
+
+test('channels resume after a restart, with each missed event once and in order', async () => {
+  const { customer, partner, taskId } = await assigned();
+  const [feed, task] = [customer.follow('feed', customer.id), customer.follow('task', taskId)];
+  await expect.poll(() => [feed.events.length, task.events.length]).toEqual([1, 1]);
+  customer.live.link.stop();
+  await partner.api.setOff({ taskId });
+  await partner.api.arriveAtStop({ taskId, stopIndex: 0 });
+  customer.live.link.start();
+  await expect.poll(() => feedTypes(feed)).toEqual(['en_route', 'on_task']);
+
+  await world.restart();
+  await partner.api.requestExtra({ taskId, amountMinor: 5000, reason: 'Parking' });
+  await expect.poll(() => feedTypes(feed)).toEqual(['en_route', 'on_task', 'extra_charge']);
+  await expect.poll(() => task.events.at(-1).extras).toHaveLength(1);
+});
+
+test('an event whose hint was lost still arrives, and so does a sign-out', async () => {
+  const { customer, partner, taskId } = await assigned();
+  const task = customer.follow('task', taskId);
+  await expect.poll(() => task.events).toHaveLength(1);
+  vi.spyOn(world.services.bus, 'publish').mockImplementation(() => {});
+  await partner.api.setOff({ taskId });
+  await world.catchUp();
+  await expect.poll(() => task.events.at(-1).status).toBe('en_route');
+  await customer.api.signOut();
+  await world.catchUp();
+  await expect.poll(() => customer.live.link.status).toBe('stopped');
+});
+
+test('an offer and its withdrawal reach the partner’s socket', async () => {
+  const [customer, partner] = [await world.customer(), await world.partner()];
+  const feed = partner.follow('feed', partner.id);
+  await expect.poll(() => feed.events).toHaveLength(1);
+  const { id: taskId } = await world.book(customer);
+  await customer.api.cancelTask({ taskId, feeMinor: 0 });
+  await expect.poll(() => feedTypes(feed)).toEqual(['offer', 'offer_closed']);
+});
+
+describe('a partner’s position', () => {
+  /** Reports a position, and gives what the customer's request then sees. */
+  async function seenAfterReport({ customer, partner, taskId }, km) {
+    await partner.reportPosition(kmFromMarket(km));
+    return (await customer.api.getPartnerPosition({ taskId })).position?.lat ?? null;
+  }
+
+  test('flows over the socket to the customer, with its time, until the task is given back', async () => {
+    const errand = await assigned();
+    const { customer, partner, taskId } = errand;
+    const [positions, partnersFeed] = [customer.follow('partner_location', taskId), partner.follow('feed', partner.id)];
+    await expect.poll(() => [positions.events.length, partnersFeed.events.length]).toEqual([1, 1]);
+    await partner.reportPosition(kmFromMarket(0.5));
+    await expect.poll(() => latitudes(positions)).toEqual([kmFromMarket(1).lat, kmFromMarket(0.5).lat]);
+
+    const reportedAt = world.clock.now().toISOString();
+    await world.advance(3 * MINUTE_MS);
+    expect((await customer.api.getPartnerPosition({ taskId })).position).toEqual({
+      ...kmFromMarket(0.5),
+      at: reportedAt,
+    });
+
+    await partner.api.giveBack({ taskId });
+    await partner.api.reportPosition(kmFromMarket(2));
+    await customer.api.cancelTask({ taskId, feeMinor: 0 });
+    await expect.poll(() => positions.events.slice(2)).toEqual([{ position: null }, { position: null }]);
+  });
+
+  test('is hidden until an hour before a slot, and after completion', async () => {
+    const errand = await assigned({ scheduledAt: '2027-01-11T13:00:00+05:30' });
+    const { customer, partner, taskId } = errand;
+    const positions = customer.follow('partner_location', taskId);
+    await expect.poll(() => positions.events).toEqual([{ position: null }]);
+    await world.advance(2 * HOUR_MS - 1);
+    expect(await seenAfterReport(errand, 3)).toBeNull();
+    await world.advance(1);
+    expect(await seenAfterReport(errand, 2)).toBe(kmFromMarket(2).lat);
+    await expect.poll(() => latitudes(positions)).toEqual([kmFromMarket(2).lat]);
+
+    await partner.api.setOff({ taskId });
+    await partner.api.arriveAtStop({ taskId, stopIndex: 0 });
+    await partner.api.completeTask({
+      taskId,
+      code: (await customer.api.getTask({ taskId })).forCustomer.completionCode,
+    });
+    expect(await seenAfterReport(errand, 4)).toBeNull();
+  });
+});
+
+test('channels are closed to strangers, and to a partner who gives the task back', async () => {
+  const { customer, partner, taskId } = await assigned();
+  const strangers = [await world.customer(), await world.partner({ at: null })];
+  const tries = strangers.flatMap((stranger) => [
+    stranger.follow('task', taskId),
+    stranger.follow('partner_location', taskId),
+    stranger.follow('feed', customer.id),
+  ]);
+  await expect.poll(() => tries.every(({ closed }) => closed)).toBe(true);
+  expect(tries.flatMap(({ events }) => events)).toEqual([]);
+  expect(await refusal(strangers[0].api.getPartnerPosition({ taskId }))).toBe('not_found');
+
+  const held = partner.follow('task', taskId);
+  await expect.poll(() => held.events).toHaveLength(1);
+  await partner.api.giveBack({ taskId });
+  await expect.poll(() => held).toMatchObject({ closed: 'not_found', events: [{ status: 'assigned' }] });
+});
+
+test.each([
+  ['a bad token', JSON.stringify({ type: 'hello', token: 'nonsense' }), CLOSE_UNAUTHENTICATED],
+  ['no hello', JSON.stringify({ type: 'ping' }), 1008],
+  ['something that is not JSON', '{', 1008],
+  ['an oversized frame', 'x'.repeat(5000), 1009],
+])('a socket that sends %s is closed', async (_, frame, code) => {
+  const socket = new WebSocket(world.url.replace('http', 'ws') + LIVE_PATH);
+  await once(socket, 'open');
+  socket.send(frame);
+  expect((await once(socket, 'close'))[0]).toBe(code);
+});

@@ -1,0 +1,203 @@
+import { HOUR_MS, KM_PER_DEGREE, MINUTE_MS, OFFER_MS } from '@errand/domain';
+import { describe, expect, test } from 'vitest';
+import { confirm, kmFromMarket, MARKET } from './support/errands';
+import { refusal, useWorld } from './support/use-world';
+
+const world = await useWorld();
+const offered = async (partner) => (await partner.api.getDuty()).offers.map(({ taskId }) => taskId);
+const offerCounts = (partners) => Promise.all(partners.map(async (partner) => (await offered(partner)).length));
+const partnersAt = async (...kms) =>
+  Promise.all(kms.map(async (km) => ({ ...(await world.partner({ at: kmFromMarket(km) })), km })));
+
+/** Lets time pass while these partners keep reporting where they are. */
+async function wait(ms, partners) {
+  world.clock.advance(ms);
+  for (const partner of partners) await partner.api.reportPosition(kmFromMarket(partner.km));
+  await world.catchUp();
+}
+
+describe('offers', () => {
+  test('go to the nearest partner in any direction, with the locality and no door number', async () => {
+    const at = (northKm, eastKm) => ({
+      lat: MARKET.lat + northKm / KM_PER_DEGREE,
+      lng: MARKET.lng + eastKm / KM_PER_DEGREE / Math.cos((MARKET.lat * Math.PI) / 180),
+    });
+    const further = await Promise.all(
+      [at(2.05, 2.05), at(0, -2.9), at(2.9, 0)].map((point) => world.partner({ at: point })),
+    );
+    const nearest = await world.partner({ at: at(2, -2) });
+    const task = await world.book(await world.customer());
+
+    expect(await offerCounts(further)).toEqual([0, 0, 0]);
+    const [offer] = (await nearest.api.getDuty()).offers;
+    expect(offer).toMatchObject({
+      taskId: task.id,
+      payoutMinor: 11100,
+      kmToFirstStop: 3.7,
+      expiresAt: '2027-01-11T10:00:45.000+05:30',
+    });
+    expect(offer.locality).toMatch(/^\D+$/);
+    expect(await refusal(nearest.api.getTask({ taskId: task.id }))).toBe('not_found');
+  });
+
+  test('skip partners who are offline, beyond 8 km, or silent for 2 minutes', async () => {
+    const [silent] = await partnersAt(1);
+    world.clock.advance(2 * MINUTE_MS);
+    const [offline, far] = await partnersAt(2, 8.02);
+    await offline.api.goOffline();
+    await world.book(await world.customer());
+    expect(await world.db.selectFrom('offers').selectAll().execute()).toEqual([]);
+
+    const [edge] = await partnersAt(7.98);
+    await world.catchUp();
+    expect(await offerCounts([silent, offline, far, edge])).toEqual([0, 0, 0, 1]);
+  });
+
+  test('move on after 45 seconds or a decline, and go three at a time after three unanswered', async () => {
+    const partners = await partnersAt(1, 2, 3, 4, 5, 6);
+    const { id: taskId } = await world.book(await world.customer());
+    await wait(OFFER_MS - 1, partners);
+    expect(await offerCounts(partners)).toEqual([1, 0, 0, 0, 0, 0]);
+    await wait(1, partners);
+    expect(await refusal(partners[0].api.acceptOffer({ taskId }))).toBe('offer_gone');
+    await partners[1].api.declineOffer({ taskId });
+    expect(await offerCounts(partners)).toEqual([0, 0, 1, 0, 0, 0]);
+    await wait(OFFER_MS, partners);
+    await wait(OFFER_MS, partners);
+    expect(await offerCounts(partners)).toEqual([1, 0, 0, 0, 1, 1]);
+  });
+
+  test('move on at once when the partner goes offline', async () => {
+    const [first, second] = await partnersAt(1, 2);
+    await world.book(await world.customer());
+    await first.api.goOffline();
+    await world.catchUp();
+    expect(await offerCounts([first, second])).toEqual([0, 1]);
+  });
+
+  test('for a distant slot come again at most hourly', async () => {
+    const partners = await partnersAt(1);
+    await world.book(await world.customer(), { scheduledAt: '2027-01-13T10:00:00+05:30' });
+    await wait(OFFER_MS, partners);
+    await wait(HOUR_MS - MINUTE_MS, partners);
+    expect(await offerCounts(partners)).toEqual([0]);
+    await wait(MINUTE_MS, partners);
+    expect(await offerCounts(partners)).toEqual([1]);
+  });
+
+  test('respect a task held for tomorrow only where the times overlap', async () => {
+    const [customer, partner] = [await world.customer(), await world.partner()];
+    const tomorrow = (time) => ({ scheduledAt: `2027-01-12T${time}:00+05:30` });
+    await world.bookUntil('assigned', customer, partner, { ...tomorrow('10:00'), estimatedMinutes: 90 });
+    await world.book(customer, tomorrow('10:30'));
+    const others = [await world.book(customer, tomorrow('15:00')), await world.book(customer)];
+    expect((await offered(partner)).sort()).toEqual(others.map(({ id }) => id).sort());
+  });
+
+  test('for now never reach a partner who is out on a task, however long it runs', async () => {
+    const [customer, [partner]] = [await world.customer(), await partnersAt(1)];
+    await world.bookUntil('on_task', customer, partner);
+    await wait(3 * HOUR_MS, [partner]);
+    await world.book(customer);
+    const { id: taskId } = await world.bookUntil('assigned', customer, partner, {
+      scheduledAt: '2027-01-11T15:00:00+05:30',
+    });
+    expect(await offered(partner)).toEqual([]);
+    expect(await refusal(partner.api.setOff({ taskId }))).toBe('partner_busy');
+  });
+});
+
+describe('the search gives up with a full refund and a notice', () => {
+  test.each([
+    ['10 minutes after an ASAP booking', null, '10:10'],
+    ['2 hours before a slot', '2027-01-11T15:00:00+05:30', '13:00'],
+    ['10 minutes after booking a slot an hour away', '2027-01-11T11:00:00+05:30', '10:10'],
+  ])('%s, even across a restart', async (_, scheduledAt, deadline) => {
+    const customer = await world.customer();
+    const { id: taskId, searchDeadline } = await world.book(customer, { scheduledAt });
+    expect(searchDeadline).toBe(`2027-01-11T${deadline}:00.000+05:30`);
+    await world.restart();
+    await world.advance(Date.parse(searchDeadline) - world.clock.now().getTime() - 1);
+    expect((await customer.api.getTask({ taskId })).status).toBe('booked');
+
+    await world.advance(1);
+    expect((await customer.api.getTask({ taskId })).ending).toEqual({ cause: 'no_partner', reason: null });
+    expect((await customer.api.listFeed()).items.map(({ event }) => event)).toEqual([
+      { type: 'refund', amountMinor: 11700 },
+      { type: 'cancelled', cause: 'no_partner' },
+      { type: 'booked' },
+    ]);
+  });
+});
+
+describe('races', () => {
+  test('of two partners who accept at once, 100 times, one wins', async () => {
+    const [customer, partners] = [await world.customer(), await partnersAt(1, 2)];
+    const { id: taskId } = await world.book(customer);
+    for (let missed = 0; missed < 3; missed++) await wait(OFFER_MS, partners);
+    expect(await offerCounts(partners)).toEqual([1, 1]);
+
+    const tries = partners.map((partner) =>
+      Promise.all(Array.from({ length: 100 }, () => refusal(partner.api.acceptOffer({ taskId })))),
+    );
+    const results = (await Promise.all(tries)).map((codes) => [...new Set(codes)].join());
+    expect(results.sort()).toEqual(['accepted', 'offer_gone']);
+    expect((await customer.api.listFeed()).items.filter(({ event }) => event.type === 'assigned')).toHaveLength(1);
+  });
+
+  test('a partner who accepts two ASAP tasks at once gets one, and the other goes to someone else', async () => {
+    const [customer, [eager, other]] = [await world.customer(), await partnersAt(1, 3)];
+    const ids = [(await world.book(customer)).id, (await world.book(customer)).id];
+    const results = await Promise.all(ids.map((taskId) => refusal(eager.api.acceptOffer({ taskId }))));
+    expect(results.filter((result) => result === 'accepted')).toHaveLength(1);
+
+    await wait(OFFER_MS, [eager, other]);
+    const left = ids[1 - results.indexOf('accepted')];
+    expect([await offered(eager), await offered(other)]).toEqual([[], [left]]);
+  });
+
+  test('cancel and accept at once end as one or the other, never both', async () => {
+    const customer = await world.customer();
+    for (let round = 0; round < 6; round++) {
+      const partner = await world.partner();
+      const { id: taskId } = await world.book(customer);
+      const moves = [() => customer.api.cancelTask({ taskId, feeMinor: 0 }), () => partner.api.acceptOffer({ taskId })];
+      const results = await Promise.all((round % 2 ? moves : moves.toReversed()).map((move) => refusal(move())));
+      const { status } = await customer.api.getTask({ taskId });
+      const { totalMinor } = await customer.api.getReceipt({ taskId });
+      expect([
+        ['cancelled', 0, 'accepted', 'offer_gone'],
+        ['assigned', 11700, 'accepted', 'cancellation_fee_changed'],
+      ]).toContainEqual([status, totalMinor, ...results.sort()]);
+      await partner.api.goOffline();
+    }
+  });
+});
+
+test('a task given back goes to the next partner, never to the first, and costs the customer nothing', async () => {
+  const [customer, partners] = [await world.customer(), await partnersAt(1, 3)];
+  const [first, second] = partners;
+  const { id: taskId } = await world.bookUntil('en_route', customer, first);
+  const { extras } = await first.api.requestExtra({ taskId, amountMinor: 5000, reason: 'Parking' });
+  await confirm(customer, await customer.api.approveExtra({ taskId, extraId: extras[0].id }));
+  await wait(30 * MINUTE_MS, partners);
+  await first.api.giveBack({ taskId });
+
+  expect(await customer.api.getTask({ taskId })).toMatchObject({
+    status: 'booked',
+    partner: null,
+    extras: [],
+    searchDeadline: '2027-01-11T10:40:00.000+05:30',
+  });
+  expect((await customer.api.getReceipt({ taskId })).totalMinor).toBe(11700);
+  expect(await refusal(first.api.getTask({ taskId }))).toBe('not_found');
+  for (let round = 0; round < 5; round++) {
+    expect(await offerCounts(partners)).toEqual([0, 1]);
+    await wait(OFFER_MS, partners);
+  }
+
+  await second.api.acceptOffer({ taskId });
+  await second.api.setOff({ taskId });
+  await second.api.arriveAtStop({ taskId, stopIndex: 0 });
+  expect(await refusal(second.api.giveBack({ taskId }))).toBe('not_allowed_now');
+});
