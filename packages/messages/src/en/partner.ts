@@ -58,7 +58,7 @@ export const partnerTask = {
   early: {
     title: 'Set off already?',
     message:
-      'This task is booked for {{when}}. Once you set off, the customer is told you’re on the way, and you can’t start another task until you finish.',
+      'Booked start: {{when}}. Once you set off, the customer is told you’re on the way, and you can’t start another task until you finish.',
     confirm: 'Set off now',
     wait: 'Not yet',
   },

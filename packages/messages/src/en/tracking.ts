@@ -4,7 +4,7 @@ export const tracking = {
   searching: 'Finding you a partner',
   searchingAgain: 'Finding you a new partner',
   givenBack: 'Your partner had to give this task back. It costs you nothing extra.',
-  deadlineTitle: 'We’ll keep looking until {{when}}',
+  deadlineTitle: 'Search deadline: {{when}}',
   deadline: 'If nobody accepts by then, the task is cancelled and you get a full refund.',
   booked: 'Booked · {{when}}',
   assigned: 'Partner assigned',
@@ -19,7 +19,7 @@ export const tracking = {
   positionAge: 'Location updated {{age}}',
   positionOld: 'Location last updated {{age}}',
   positionAwaited: 'Waiting for your partner’s location',
-  positionLater: 'Live location starts an hour before the task',
+  positionLater: 'Live location starts an hour before',
   progress: 'Progress',
   receipt: 'View receipt',
   code: {
