@@ -1,7 +1,7 @@
 import { t } from '@errand/messages';
 import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, type ReactNode, use, useMemo, useRef, useState } from 'react';
-import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapInsets } from '@/device';
 import { type Back, BackButton } from './BackButton';
@@ -38,6 +38,11 @@ function Background({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={[style, styles.background, { backgroundColor: useTheme().colors.raised }]} />;
 }
 
+/** On the web, a screen that another one covers measures zero. */
+function onHeight(setHeight: (height: number) => void): (event: LayoutChangeEvent) => void {
+  return ({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(Math.ceil(layout.height));
+}
+
 /** A whole screen: a full-bleed map under a sheet with three resting heights. */
 export function MapSheet({ renderMap, summary, pinned, back, actions, footer, children }: MapSheetProps): ReactNode {
   const { colors } = useTheme();
@@ -50,6 +55,14 @@ export function MapSheet({ renderMap, summary, pinned, back, actions, footer, ch
   const [stageHeight, setStageHeight] = useState(windowHeight);
   const [handleHeight, setHandleHeight] = useState(96);
   const [index, setIndex] = useState(middle);
+  // The library loses its place while it measures zero, so the sheet starts afresh when the screen is uncovered.
+  const [isCovered, setIsCovered] = useState(false);
+
+  function measureStage(event: LayoutChangeEvent): void {
+    onHeight(setStageHeight)(event);
+    setIsCovered(event.nativeEvent.layout.height === 0);
+    if (isCovered) setIndex(middle);
+  }
 
   const topBar = top + size.touch + 2 * space.sm;
   const snapPoints = useMemo(() => {
@@ -61,7 +74,7 @@ export function MapSheet({ renderMap, summary, pinned, back, actions, footer, ch
   const expanded = index === highest;
 
   const handle = (
-    <View onLayout={({ nativeEvent }) => setHandleHeight(Math.ceil(nativeEvent.layout.height))} style={styles.handle}>
+    <View onLayout={onHeight(setHandleHeight)} style={styles.handle}>
       <View style={[styles.grabber, { backgroundColor: colors.line }]} />
       <Row align="flex-start">
         <Column grow gap="xs">
@@ -86,14 +99,11 @@ export function MapSheet({ renderMap, summary, pinned, back, actions, footer, ch
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
-      <View
-        testID="map-sheet"
-        style={styles.fill}
-        onLayout={({ nativeEvent }) => setStageHeight(nativeEvent.layout.height)}
-      >
+      <View testID="map-sheet" style={styles.fill} onLayout={measureStage}>
         {renderMap({ top: topBar, bottom: snapPoints[Math.min(index, middle)] ?? 0 })}
         <HandleContent value={handle}>
           <BottomSheet
+            key={String(isCovered)}
             ref={sheet}
             index={middle}
             snapPoints={snapPoints}
