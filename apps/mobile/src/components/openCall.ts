@@ -1,7 +1,13 @@
 import { router } from 'expo-router';
-import { type CallIntent, useCallIntent } from '@/data/callIntent';
+import { type CallIntent, requestCall, useCallIntent } from '@/data/callIntent';
 
+/** A tapped notification can cover a call that is under way. This then leads back to it. */
 export function openCall(intent: CallIntent): void {
-  useCallIntent.setState({ intent });
+  const { liveTaskId } = useCallIntent.getState();
+  if (liveTaskId) {
+    router.dismissTo(`/call/${liveTaskId}`);
+    return;
+  }
+  requestCall(intent);
   router.navigate(`/call/${intent.taskId}`);
 }

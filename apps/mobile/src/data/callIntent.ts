@@ -8,9 +8,14 @@ export interface CallIntent {
 }
 
 interface CallIntentState {
-  /** What the user has just asked for. It is not in the address, so that a link or a reload rings nobody. */
+  /** Waits here for the call screen. It is not in the address, so that a link or a reload rings nobody. */
   intent: CallIntent | null;
-  isInCall: boolean;
+  /** The task whose call this device is in. */
+  liveTaskId: string | null;
 }
 
-export const useCallIntent = create<CallIntentState>(() => ({ intent: null, isInCall: false }));
+export const useCallIntent = create<CallIntentState>(() => ({ intent: null, liveTaskId: null }));
+
+export function requestCall(intent: CallIntent): void {
+  useCallIntent.setState({ intent });
+}

@@ -4,7 +4,7 @@ import { Icon, type IconName, radius, size, space, Text, Touchable, themes } fro
 
 const { dark, light } = themes;
 const looks = {
-  plain: { ground: dark.colors.line, ink: 'text' },
+  plain: { ground: `${dark.colors.text}26`, ink: 'text' },
   /** Something is switched off, which must be plain at a glance. */
   off: { ground: dark.colors.text, ink: 'background' },
   answer: { ground: dark.colors.accent, ink: 'onAccent' },

@@ -21,7 +21,8 @@ export function CallStage({ backdrop, children }: { backdrop?: ReactNode; childr
   const { top, bottom } = useSafeAreaInsets();
   return (
     <AlwaysDark value>
-      <View style={styles.stage}>
+      {/* It takes a dialog's first focus, so that a key meant for a message cannot decline a call. */}
+      <View tabIndex={-1} style={styles.stage}>
         <StatusBar style="light" />
         {backdrop}
         <Column style={[styles.content, { paddingTop: top + space.lg, paddingBottom: Math.max(bottom, space.lg) }]}>
@@ -50,7 +51,14 @@ export function Portrait({ task, children }: { task: TaskView | undefined; child
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'center', overflow: 'hidden', backgroundColor: themes.dark.colors.background },
+  stage: {
+    flex: 1,
+    alignItems: 'center',
+    overflow: 'hidden',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    backgroundColor: themes.dark.colors.background,
+  },
   content: { flex: 1, width: '100%', maxWidth: size.column, paddingHorizontal: space.lg },
   portrait: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.xl },
   words: { maxWidth: 320 },

@@ -67,7 +67,7 @@ function Ringing({ call: { taskId, meetingRef }, onHandled }: { call: CallView; 
 /** Rings over whatever screen is open, except during another call. Mounted once, for a signed-in account. */
 export function IncomingCall(): ReactNode {
   const call = useIncomingCall();
-  const isInCall = useCallIntent((state) => state.isInCall);
+  const isInCall = useCallIntent((state) => state.liveTaskId !== null);
   // The server goes on listing a call as ringing until it has heard the answer.
   const [handledRef, setHandledRef] = useState<string | null>(null);
   if (!call || isInCall || call.meetingRef === handledRef) return null;

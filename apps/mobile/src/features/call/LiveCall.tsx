@@ -1,7 +1,7 @@
 import type { TaskView } from '@errand/contract';
 import { t } from '@errand/messages';
 import { useKeepAwake } from 'expo-keep-awake';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AudioOutput, canOpenSettings, openSettings, VideoView } from '@/device';
@@ -12,8 +12,23 @@ import { CallStatus } from './CallStatus';
 import type { CallService, CallState } from './service/CallService';
 import { TestStream } from './TestStream';
 
-function CameraNotice({ problem }: { problem: CallState['cameraProblem'] }): ReactNode {
-  if (!problem) return null;
+const NOTICE_OVER_PICTURE_MS = 12_000;
+
+/** It soon gives way to the picture, and comes back when the camera is tried again. */
+function CameraNotice({
+  problem,
+  isOverPicture,
+}: {
+  problem: CallState['cameraProblem'];
+  isOverPicture: boolean;
+}): ReactNode {
+  const [isRead, setIsRead] = useState(false);
+  useEffect(() => {
+    if (!isOverPicture) return;
+    const timer = setTimeout(() => setIsRead(true), NOTICE_OVER_PICTURE_MS);
+    return () => clearTimeout(timer);
+  }, [isOverPicture]);
+  if (isRead) return null;
   const canFix = problem === 'refused' && canOpenSettings;
   const refusal = canOpenSettings ? t('call.camera.refused') : t('call.camera.refusedInBrowser');
   return (
@@ -94,7 +109,7 @@ export function LiveCall({ service, task }: { service: CallService; task: TaskVi
         ) : null}
       </Row>
       <Column grow>{picture ? null : <Portrait task={task}>{status}</Portrait>}</Column>
-      <CameraNotice problem={cameraProblem} />
+      {cameraProblem ? <CameraNotice problem={cameraProblem} isOverPicture={Boolean(picture)} /> : null}
       <Controls service={service} />
     </CallStage>
   );

@@ -5,12 +5,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useCanCall } from '@/components/CallButton';
+import { requestCall } from '@/data/callIntent';
 import { canOpenSettings, openSettings } from '@/device';
 import { Button, type ButtonProps, Column, goBack, IconButton, Row, Text } from '@/ui';
 import { CallStage, Portrait } from './CallStage';
 import { formatCallLength } from './CallStatus';
 import type { CallState, Outcome } from './service/CallService';
-import { requestCall } from './useCall';
 
 interface Props {
   taskId: string;

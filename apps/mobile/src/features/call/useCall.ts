@@ -1,5 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { type CallIntent, useCallIntent } from '@/data/callIntent';
+import { type CallIntent, requestCall, useCallIntent } from '@/data/callIntent';
 import { useLiveCalls } from '@/data/calls';
 import type { CallService } from './service/CallService';
 import { StubCallService } from './service/StubCallService';
@@ -15,10 +16,6 @@ async function begin(service: CallService, intent: CallIntent): Promise<void> {
   if (meetingRef) await service.join(meetingRef);
 }
 
-export function requestCall(intent: CallIntent): void {
-  useCallIntent.setState({ intent });
-}
-
 interface TaskCall {
   /** Null until there is a call to make, answer or rejoin. */
   service: CallService | null;
@@ -28,7 +25,8 @@ interface TaskCall {
 /** Carries out each request to call or answer for this task, and hangs up when the screen closes. */
 export function useCall(taskId: string): TaskCall {
   const [service, setService] = useState<CallService | null>(null);
-  const intent = useCallIntent((state) => (state.intent?.taskId === taskId ? state.intent : null));
+  const isFocused = useIsFocused();
+  const intent = useCallIntent((state) => (isFocused && state.intent?.taskId === taskId ? state.intent : null));
 
   useEffect(() => {
     if (!intent) return;
@@ -36,25 +34,23 @@ export function useCall(taskId: string): TaskCall {
     const stopWatching = next.state.subscribe(({ phase }) => {
       if (phase !== 'over') return;
       stopWatching();
-      useCallIntent.setState({ isInCall: false });
+      useCallIntent.setState({ liveTaskId: null });
     });
     setService(next);
-    useCallIntent.setState({ isInCall: true });
+    useCallIntent.setState({ intent: null, liveTaskId: intent.taskId });
     void begin(next, intent);
-    return () => {
-      next.leave();
-      if (useCallIntent.getState().intent === intent) useCallIntent.setState({ intent: null });
-    };
   }, [intent]);
+
+  useEffect(() => () => service?.leave(), [service]);
 
   // After a reload, go back into the call that was under way.
   const { data: calls, isFetchedAfterMount } = useLiveCalls();
-  const isIdle = !intent && !service;
+  const isIdle = useCallIntent((state) => !state.intent && !state.liveTaskId) && !service;
   const interrupted = calls?.find((call) => call.taskId === taskId && call.ownRound > 0);
   const meetingRef = isIdle && isFetchedAfterMount ? interrupted?.meetingRef : undefined;
   useEffect(() => {
     if (meetingRef) requestCall({ taskId, meetingRef });
   }, [taskId, meetingRef]);
 
-  return { service, isLoading: !isIdle || !isFetchedAfterMount || meetingRef !== undefined };
+  return { service, isLoading: intent !== null || !isFetchedAfterMount || meetingRef !== undefined };
 }

@@ -135,9 +135,10 @@ export class WebRtcCallService extends SignalledCallService {
   }
 
   private async openCamera(facing: CallState['facing']): Promise<void> {
+    this.state.setState({ cameraProblem: null });
     try {
       this.camera = (await this.webRtc?.capture({ video: { ...PICTURE, facingMode: facing } })) ?? null;
-      this.state.setState({ facing, cameraProblem: null });
+      this.state.setState({ facing });
     } catch (error) {
       this.state.setState({ cameraProblem: isPermissionRefusal(error) ? 'refused' : 'missing' });
     }
