@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { timeoutManager } from '@tanstack/react-query';
 import WebSocket from 'ws';
 
 // Only native modules are replaced. The network, the router and the app's own code are real.
@@ -25,6 +26,14 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+
+// A query that settles after its screen has gone sets a timer of days, which would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (run, delayMs) => setTimeout(run, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 beforeEach(async () => {
   require('./phone').resetPhone();
