@@ -302,9 +302,12 @@ describe('extras and tips', () => {
 });
 
 test('the ledger cannot be edited, and its audit notices a payment that was', async () => {
-  const { id: taskId } = await world.book(await world.customer());
+  const { reference } = await world.book(await world.customer());
   await expect(sql`update ledger_entries set amount_minor = 1`.execute(world.db)).rejects.toThrow('append-only');
   await world.db.updateTable('payments').set({ amount_minor: 11600 }).execute();
-  expect(await world.audit()).toContainEqual({ taskId, problem: 'captures differ from the payments' });
+  expect(await world.audit()).toContainEqual({
+    subject: `Task ${reference}`,
+    problem: 'captures differ from the payments',
+  });
   await world.db.updateTable('payments').set({ amount_minor: 11700 }).execute();
 });

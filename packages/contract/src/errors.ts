@@ -57,6 +57,12 @@ export const errorStatus = {
   feedback_closed: 409,
   already_rated: 409,
   already_tipped: 409,
+  problem_limit_reached: 409,
+
+  application_changed: 409,
+  applicant_has_open_task: 409,
+  nothing_owed: 409,
+  run_already_paid: 409,
   calls_disabled: 403,
   call_limit_reached: 429,
 

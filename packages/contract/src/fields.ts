@@ -45,3 +45,8 @@ export const Country = z.string().regex(/^[A-Z]{2}$/);
 export const Seq = z.int().min(0).max(2_000_000_000);
 
 export const Nothing = z.object({});
+
+/** Where the next page of a list starts. */
+export const Cursor = z.int().min(0);
+/** Why staff did something. */
+export const Reason = text(3, 300);

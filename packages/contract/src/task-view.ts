@@ -92,6 +92,8 @@ export const TaskView = z.object({
   partner: PartnerCard.nullable(),
   extras: z.array(ExtraView),
   maxExtraMinor: z.int(),
+  /** Whether a problem that this person reported is still with staff. */
+  hasOpenReport: z.boolean(),
   createdAt: Instant,
 
   /** Null in the partner's view. */

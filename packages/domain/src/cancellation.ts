@@ -1,7 +1,7 @@
 import type { TaskStatus } from './lifecycle';
 import { addMs, MINUTE_MS } from './time';
 
-const LATE_PARTNER_GRACE_MS = 15 * MINUTE_MS;
+export const LATE_PARTNER_GRACE_MS = 15 * MINUTE_MS;
 
 export const cancelCauses = ['customer', 'no_partner', 'staff', 'not_reviewed'] as const;
 export type CancelCause = (typeof cancelCauses)[number];

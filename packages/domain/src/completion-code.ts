@@ -1,9 +1,7 @@
 import { addMs, MINUTE_MS } from './time';
 
 export const COMPLETION_CODE_DIGITS = 4;
-const TRIES_PER_LOCK = 5;
-const LOCK_MS = 10 * MINUTE_MS;
-const LOCKS_BEFORE_STAFF = 3;
+export const CODE_LOCK = { tries: 5, ms: 10 * MINUTE_MS, locksBeforeStaff: 3 } as const;
 
 export interface CodeGuard {
   /** Every wrong entry since the task began, or since staff lifted a lock. */
@@ -20,12 +18,12 @@ export interface CodeEntry {
 }
 
 export function codeEntry({ failures, lastFailureAt }: CodeGuard): CodeEntry {
-  const sinceLock = failures % TRIES_PER_LOCK;
-  const needsStaff = failures >= TRIES_PER_LOCK * LOCKS_BEFORE_STAFF;
+  const sinceLock = failures % CODE_LOCK.tries;
+  const needsStaff = failures >= CODE_LOCK.tries * CODE_LOCK.locksBeforeStaff;
   const isTimedLock = failures > 0 && sinceLock === 0 && !needsStaff;
   return {
-    triesLeft: needsStaff ? 0 : TRIES_PER_LOCK - sinceLock,
-    lockedUntil: isTimedLock && lastFailureAt ? addMs(lastFailureAt, LOCK_MS) : null,
+    triesLeft: needsStaff ? 0 : CODE_LOCK.tries - sinceLock,
+    lockedUntil: isTimedLock && lastFailureAt ? addMs(lastFailureAt, CODE_LOCK.ms) : null,
     needsStaff,
   };
 }

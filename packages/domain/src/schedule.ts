@@ -45,6 +45,17 @@ export function startOfDay(instant: Date, timezone: string): Date {
   return DateTime.fromJSDate(instant, { zone: timezone }).startOf('day').toJSDate();
 }
 
+/** The midnights that began today and the days before it, oldest first. */
+export function startsOfLastDays(now: Date, timezone: string, count: number): Date[] {
+  const today = DateTime.fromJSDate(now, { zone: timezone });
+  return Array.from({ length: count }, (_, index) =>
+    today
+      .minus({ days: count - 1 - index })
+      .startOf('day')
+      .toJSDate(),
+  );
+}
+
 /** Reads ISO 8601. A time with no offset is taken in the given zone. */
 export function parseInstant(text: string, timezone: string): Date | null {
   const parsed = DateTime.fromISO(text.trim().replace(' ', 'T'), { zone: timezone });

@@ -3,6 +3,7 @@ import type { AreaTables } from './tables/areas';
 import type { CallTables } from './tables/calls';
 import type { ChatTables } from './tables/chat';
 import type { MoneyTables } from './tables/money';
+import type { OperationsTables } from './tables/operations';
 import type { PlaceTables } from './tables/places';
 import type { TaskTables } from './tables/tasks';
 
@@ -13,4 +14,5 @@ export interface Tables
     TaskTables,
     MoneyTables,
     ChatTables,
-    CallTables {}
+    CallTables,
+    OperationsTables {}

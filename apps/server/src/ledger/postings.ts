@@ -11,35 +11,66 @@ const flows: Record<LedgerReason, [from: LedgerAccount, to: LedgerAccount]> = {
   tip: ['held', 'partner'],
   cancellation_fee: ['held', 'partner'],
   platform_fee: ['held', 'platform'],
+  compensation: ['platform', 'partner'],
+  partner_refund: ['partner', 'held'],
+  platform_refund: ['platform', 'held'],
+  payout_ordered: ['partner', 'paying'],
+  payout_sent: ['paying', 'paid_out'],
 };
+
+export interface Posting {
+  reason: LedgerReason;
+  amountMinor: number;
+  currency: string;
+  /** Kept only where a partner's account is one side. */
+  partnerId: string | null;
+  taskId?: string;
+  /** A payment can be posted once for each reason, which the table enforces. */
+  paymentId?: string;
+  runNumber?: number;
+}
+
+/** Postgres takes at most 65,535 parameters in a statement. */
+const POSTINGS_PER_STATEMENT = 2000;
+
+export async function postAll({ tx, now }: Work, postings: Posting[]): Promise<void> {
+  const rows = postings
+    .filter(({ amountMinor }) => amountMinor !== 0)
+    .map((posting) => {
+      const [from, to] = flows[posting.reason];
+      return {
+        task_id: posting.taskId ?? null,
+        payment_id: posting.paymentId ?? null,
+        run_number: posting.runNumber ?? null,
+        partner_id: from === 'partner' || to === 'partner' ? posting.partnerId : null,
+        reason: posting.reason,
+        from_account: from,
+        to_account: to,
+        amount_minor: posting.amountMinor,
+        currency: posting.currency,
+        at: now,
+      };
+    });
+  while (rows.length > 0)
+    await tx.insertInto('ledger_entries').values(rows.splice(0, POSTINGS_PER_STATEMENT)).execute();
+}
 
 interface PostedTask {
   id: string;
+  currency: string;
   partner_id: string | null;
 }
 
-/** A payment can be posted once for each reason, which the table enforces. */
-export async function post(
+/** Moves some of a task's money: of one of its payments, or with null, of none in particular. */
+export function post(
   work: Work,
   task: PostedTask,
   reason: LedgerReason,
-  payment: { id: string; currency: string },
+  payment: { id: string; currency: string } | null,
   amountMinor: number,
 ): Promise<void> {
-  if (amountMinor === 0) return;
-  const [from, to] = flows[reason];
-  await work.tx
-    .insertInto('ledger_entries')
-    .values({
-      task_id: task.id,
-      payment_id: payment.id,
-      partner_id: to === 'partner' ? task.partner_id : null,
-      reason,
-      from_account: from,
-      to_account: to,
-      amount_minor: amountMinor,
-      currency: payment.currency,
-      at: work.now,
-    })
-    .execute();
+  const { currency } = payment ?? task;
+  return postAll(work, [
+    { reason, amountMinor, currency, partnerId: task.partner_id, taskId: task.id, paymentId: payment?.id },
+  ]);
 }

@@ -30,7 +30,12 @@ type Happening =
   | 'extra_requested'
   | 'extra_approved'
   | 'extra_declined'
-  | 'rated';
+  | 'rated'
+  | 'problem_reported'
+  | 'problems_resolved'
+  | 'booking_cleared'
+  | 'refunded_in_part'
+  | 'code_lock_lifted';
 
 /** Locks a task, and checks that it is the actor's own. */
 export async function lockTask(work: Work, taskId: string, actor: Actor | null): Promise<Change> {

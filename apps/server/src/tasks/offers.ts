@@ -1,4 +1,7 @@
+import { type RawBuilder, type SqlBool, sql } from 'kysely';
 import { anyOf } from '../db/any-of';
+import type { Work } from '../events/work';
+import { topics } from '../providers/bus';
 import { type Change, tell } from './change';
 
 /** Takes the task's open offers off partners' screens: all of them, or all but those to keep. */
@@ -12,4 +15,21 @@ export async function withdrawOffers(change: Change, keepPartnerIds: string[] = 
     .returning('partner_id')
     .execute();
   for (const offer of withdrawn) tell(change, offer.partner_id, { type: 'offer_closed' });
+}
+
+/** Brings some searches' next step forward. It skips locked tasks, which keeps the lock order, and their timers remain. */
+export async function hurrySearches(work: Work, which: RawBuilder<SqlBool>): Promise<void> {
+  await sql`
+    update tasks set due_at = ${work.now} where id in (
+      select id from tasks where due_at > ${work.now} and status = 'booked' and ${which}
+      for no key update skip locked)`.execute(work.tx);
+  work.hint(topics.due);
+}
+
+/** For when a partner can no longer take what they have been offered. */
+export function hurrySearchesWaitingOn(work: Work, partnerId: string): Promise<void> {
+  return hurrySearches(
+    work,
+    sql`id in (select task_id from offers where partner_id = ${partnerId} and status = 'open')`,
+  );
 }

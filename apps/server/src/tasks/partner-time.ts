@@ -1,21 +1,24 @@
-import { heldStatuses, plannedTime, underWayStatuses } from '@errand/domain';
+import { plannedTime } from '@errand/domain';
 import { type Expression, type RawBuilder, type SqlBool, sql } from 'kysely';
 import type { Change } from './change';
+import { IS_HELD, IS_UNDER_WAY } from './statuses';
 
-/** Literal, so that the planner can use the partial indexes. */
-function statusList(statuses: readonly string[]): RawBuilder<unknown> {
-  return sql.join(statuses.map(sql.lit));
+export function cannotWork(partnerId: Expression<string>): RawBuilder<SqlBool> {
+  return sql`not exists (select from partner_profiles where user_id = ${partnerId} and standing = 'approved')`;
 }
 
 export function isUnderWay(partnerId: Expression<string>): RawBuilder<SqlBool> {
-  return sql`exists (select from tasks where partner_id = ${partnerId} and status in (${statusList(underWayStatuses)}))`;
+  return sql`exists (select from tasks where partner_id = ${partnerId} and ${IS_UNDER_WAY})`;
 }
 
 /** Whether a partner has no room for this task: one overlaps it on planned times, or it is for now and they are out. */
-export function isBusyFor({ task, now }: Change, partnerId: Expression<string>): RawBuilder<SqlBool> {
+export function isBusyFor(
+  { task, now }: Pick<Change, 'task' | 'now'>,
+  partnerId: Expression<string>,
+): RawBuilder<SqlBool> {
   const { start, end } = plannedTime(task.scheduled_at, task.estimated_minutes, now);
   const overlaps = sql<SqlBool>`exists (
-    select from tasks where partner_id = ${partnerId} and status in (${statusList(heldStatuses)})
+    select from tasks where partner_id = ${partnerId} and ${IS_HELD}
       and tstzrange(planned_start, planned_end) && tstzrange(${start}, ${end}))`;
   return task.scheduled_at ? overlaps : sql`(${overlaps} or ${isUnderWay(partnerId)})`;
 }

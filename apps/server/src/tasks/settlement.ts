@@ -1,21 +1,34 @@
 import { bookingPayoutMinor, type CancelCause, sumMinor } from '@errand/domain';
 import { post } from '../ledger/postings';
 import { topics } from '../providers/bus';
-import { type Change, move, tell } from './change';
+import { type Change, logMilestone, move, tell } from './change';
 import { withdrawOffers } from './offers';
 import { type PaymentRecord, priceOf, type TaskRecord } from './task-record';
 
-/** The captures whose money is held until the task ends: the booking and paid extras. */
-function heldPayments(task: TaskRecord): PaymentRecord[] {
-  return task.payments.filter((payment) => payment.is_applied && payment.kind !== 'tip' && keptMinor(payment) > 0);
+/** The captures that pay for the task, extras before the booking. Tips are the partner's from the start. */
+function taskPayments(task: TaskRecord): PaymentRecord[] {
+  return task.payments.filter((payment) => payment.is_applied && payment.kind !== 'tip').reverse();
 }
 
 function keptMinor(payment: PaymentRecord): number {
   return payment.amount_minor - payment.refunded_minor;
 }
 
-export function heldMinor(task: TaskRecord): number {
-  return sumMinor(heldPayments(task).map(keptMinor));
+export function refundableMinor(task: TaskRecord): number {
+  return sumMinor(taskPayments(task).map(keptMinor));
+}
+
+export function usualPayoutMinor(task: TaskRecord): number {
+  const paidExtras = task.extras.filter((extra) => extra.is_paid).map((extra) => extra.amount_minor);
+  return sumMinor([bookingPayoutMinor(priceOf(task)), ...paidExtras]);
+}
+
+export function refundableExtrasMinor(task: TaskRecord): number {
+  return sumMinor(
+    taskPayments(task)
+      .filter(({ kind }) => kind === 'extra')
+      .map(keptMinor),
+  );
 }
 
 /** Commits the intent to refund. The sweep then asks the provider until it has been done. */
@@ -23,6 +36,7 @@ export async function orderRefund(change: Change, capture: PaymentRecord, amount
   if (amountMinor === 0) return;
   const { tx, task, now } = change;
   const id = change.random.id();
+  capture.refunded_minor += amountMinor;
   await tx
     .updateTable('payments')
     .set((row) => ({ refunded_minor: row('refunded_minor', '+', amountMinor) }))
@@ -46,7 +60,17 @@ export async function orderRefund(change: Change, capture: PaymentRecord, amount
   change.hint(topics.due);
 }
 
-async function lapseUnpaidExtras({ tx, task }: Change): Promise<void> {
+/** Refunds an amount, which must not be above `refundableMinor`, across the task's payments. */
+export async function refund(change: Change, amountMinor: number): Promise<void> {
+  let leftMinor = amountMinor;
+  for (const payment of taskPayments(change.task)) {
+    const partMinor = Math.min(leftMinor, keptMinor(payment));
+    await orderRefund(change, payment, partMinor);
+    leftMinor -= partMinor;
+  }
+}
+
+export async function lapseUnpaidExtras({ tx, task }: Change): Promise<void> {
   await tx
     .updateTable('extra_charges')
     .set({ status: 'lapsed' })
@@ -56,43 +80,45 @@ async function lapseUnpaidExtras({ tx, task }: Change): Promise<void> {
     .execute();
 }
 
-export async function refundExtras(change: Change): Promise<void> {
-  await lapseUnpaidExtras(change);
-  for (const payment of heldPayments(change.task)) {
-    if (payment.kind === 'extra') await orderRefund(change, payment, keptMinor(payment));
-  }
+export interface Shares {
+  refundMinor: number;
+  payoutMinor: number;
 }
 
-/** Shares out a completed task's money between the partner and the platform. */
-export async function shareOut(change: Change): Promise<void> {
+/** Empties an ended task's held money: the refund, then the payout. The platform keeps the rest, or makes up what lacks. */
+async function shareOut(change: Change, { refundMinor, payoutMinor }: Shares): Promise<void> {
   const { task } = change;
   await lapseUnpaidExtras(change);
-  for (const payment of heldPayments(task)) {
-    if (payment.kind === 'extra') {
-      await post(change, task, 'extra', payment, keptMinor(payment));
-    } else {
-      await post(change, task, 'payout', payment, bookingPayoutMinor(priceOf(task)));
-      await post(change, task, 'platform_fee', payment, task.quote.platform_fee);
-    }
+  await refund(change, refundMinor);
+  const bookingReason = task.status === 'completed' ? 'payout' : 'cancellation_fee';
+  let owedMinor = payoutMinor;
+  for (const payment of taskPayments(task)) {
+    const partMinor = Math.min(owedMinor, keptMinor(payment));
+    await post(change, task, payment.kind === 'extra' ? 'extra' : bookingReason, payment, partMinor);
+    await post(change, task, 'platform_fee', payment, keptMinor(payment) - partMinor);
+    owedMinor -= partMinor;
   }
+  await post(change, task, 'compensation', null, owedMinor);
 }
 
-interface Cancellation {
-  cause: CancelCause;
-  reason?: string;
-  /** Left to the partner. Everything else goes back to the customer. */
-  feeMinor?: number;
+export async function completeAndPay(change: Change, shares?: Shares): Promise<void> {
+  const { task } = change;
+  await move(change, 'complete');
+  await shareOut(change, shares ?? { refundMinor: 0, payoutMinor: usualPayoutMinor(task) });
+  tell(change, task.customer_id, { type: 'completed' });
+  tell(change, task.partner_id, { type: 'completed' });
+  await logMilestone(change, 'task_completed');
 }
 
-export async function cancelAndRefund(change: Change, { cause, reason, feeMinor = 0 }: Cancellation): Promise<void> {
+/** With no shares given, everything goes back to the customer. */
+export async function cancelAndRefund(
+  change: Change,
+  { cause, reason, shares }: { cause: CancelCause; reason?: string; shares?: Shares },
+): Promise<void> {
   const { task } = change;
   await move(change, 'cancel', { end_cause: cause, end_reason: reason ?? null });
   await withdrawOffers(change);
-  for (const booking of heldPayments(task).filter((payment) => payment.kind === 'booking')) {
-    await post(change, task, 'cancellation_fee', booking, feeMinor);
-    await orderRefund(change, booking, keptMinor(booking) - feeMinor);
-  }
-  await refundExtras(change);
+  await shareOut(change, shares ?? { refundMinor: refundableMinor(task), payoutMinor: 0 });
   tell(change, task.customer_id, { type: 'cancelled', cause });
   tell(change, task.partner_id, { type: 'cancelled', cause });
 }

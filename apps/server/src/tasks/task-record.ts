@@ -25,6 +25,8 @@ export interface TaskRecord extends Selectable<Tables['tasks']> {
   customer: { name: string | null; phone: string | null };
   partner: Nested<'partner_profiles'> | null;
   earned_minor: number;
+  /** Who reported each open problem. */
+  open_reports: string[];
 }
 
 /** One statement, so one round trip and one consistent snapshot. It is plain text, since it is the commonest read. */
@@ -41,8 +43,10 @@ const SELECT_TASK = `
     (select json_build_object('name', c.name, 'phone', u.phone)
       from users u left join customer_profiles c on c.user_id = u.id where u.id = t.customer_id) as customer,
     (select row_to_json(p) from partner_profiles p where p.user_id = t.partner_id) as partner,
-    (select coalesce(sum(l.amount_minor), 0) from ledger_entries l
-      where l.task_id = t.id and l.to_account = 'partner') as earned_minor
+    (select coalesce(sum(case when l.to_account = 'partner' then l.amount_minor else -l.amount_minor end), 0)
+      from ledger_entries l where l.task_id = t.id and l.partner_id = t.partner_id) as earned_minor,
+    (select coalesce(json_agg(r.reporter_id), '[]') from problem_reports r
+      where r.task_id = t.id and r.resolved_at is null) as open_reports
   from tasks t where t.id = $1`;
 
 export async function loadTask(db: Db, taskId: string): Promise<TaskRecord> {
@@ -56,7 +60,7 @@ type Parties = Pick<TaskRecord, 'customer_id' | 'partner_id' | 'discarded_at'>;
 /** Someone else's task reads as missing, so that ids reveal nothing. */
 export function authorise(task: Parties, { role, userId }: Actor): void {
   const isParty = role === 'staff' || userId === (role === 'customer' ? task.customer_id : task.partner_id);
-  if (!isParty || task.discarded_at) throw new Refusal('not_found');
+  if (!isParty || (task.discarded_at && role !== 'staff')) throw new Refusal('not_found');
 }
 
 export async function loadTaskFor(db: Db, actor: Actor, taskId: string): Promise<TaskRecord> {

@@ -1,7 +1,6 @@
 import type { PartnerCard, TaskView } from '@errand/contract';
 import {
   addMs,
-  bookingPayoutMinor,
   codeEntry,
   FEEDBACK_WINDOW_MS,
   heldStatuses,
@@ -11,11 +10,11 @@ import {
   QUOTE_VALID_MS,
   type Role,
   searchDeadline,
-  sumMinor,
 } from '@errand/domain';
 import { zonedIso } from '@errand/domain/schedule';
 import type { Actor } from '../runtime/actor';
 import type { Services } from '../runtime/services';
+import { usualPayoutMinor } from './settlement';
 import { awaitsReview, loadTaskFor, priceOf, quoteValidUntil, type TaskRecord } from './task-record';
 
 function local(task: TaskRecord, instant: Date | string): string {
@@ -26,7 +25,9 @@ function localOrNull(task: TaskRecord, instant: Date | string | null): string | 
   return instant === null ? null : local(task, instant);
 }
 
-export function partnerCard(partner: NonNullable<TaskRecord['partner']>): PartnerCard {
+export function partnerCard(
+  partner: Pick<NonNullable<TaskRecord['partner']>, 'name' | 'photo_id' | 'rating_sum' | 'rating_count'>,
+): PartnerCard {
   const { name, photo_id: photoId, rating_sum: sum, rating_count: ratingCount } = partner;
   return { name, photoId, ratingCount, ratingAvg: ratingCount ? Math.round((sum / ratingCount) * 100) / 100 : null };
 }
@@ -61,10 +62,9 @@ function customerPart(task: TaskRecord, role: Role): TaskView['forCustomer'] {
 
 function partnerPart(task: TaskRecord, isHeld: boolean): TaskView['forPartner'] {
   const entry = codeEntry({ failures: task.code_failures, lastFailureAt: task.code_failed_at });
-  const paidExtras = task.extras.filter((extra) => extra.is_paid).map((extra) => extra.amount_minor);
   return {
     customer: isHeld ? task.customer : null,
-    payoutMinor: isHeld ? sumMinor([bookingPayoutMinor(priceOf(task)), ...paidExtras]) : task.earned_minor,
+    payoutMinor: isHeld ? usualPayoutMinor(task) : task.earned_minor,
     setOffBy: localOrNull(task, task.set_off_by),
     codeEntry: { ...entry, lockedUntil: localOrNull(task, entry.lockedUntil) },
   };
@@ -109,7 +109,7 @@ function shownSearchDeadline(task: TaskRecord): Date | null {
 }
 
 /** The one place that decides what each role sees of a task. */
-export function viewTask(task: TaskRecord, role: Role): TaskView {
+export function viewTask(task: TaskRecord, { role, userId }: Actor): TaskView {
   const isPartner = role === 'partner';
   const isHeld = isAmong(task.status, heldStatuses);
   return {
@@ -140,6 +140,7 @@ export function viewTask(task: TaskRecord, role: Role): TaskView {
       createdAt: local(task, extra.created_at),
     })),
     maxExtraMinor: maxExtraMinor(task.quote.total),
+    hasOpenReport: task.open_reports.includes(userId),
     createdAt: local(task, task.created_at),
     forCustomer: isPartner ? null : customerPart(task, role),
     forPartner: isPartner ? partnerPart(task, isHeld) : null,
@@ -147,5 +148,5 @@ export function viewTask(task: TaskRecord, role: Role): TaskView {
 }
 
 export async function readTaskView({ db }: Services, actor: Actor, taskId: string): Promise<TaskView> {
-  return viewTask(await loadTaskFor(db, actor, taskId), actor.role);
+  return viewTask(await loadTaskFor(db, actor, taskId), actor);
 }

@@ -5,7 +5,7 @@ import { Subscription } from '../events/subscription';
 import { topics } from '../providers/bus';
 import type { Actor } from '../runtime/actor';
 import type { Services } from '../runtime/services';
-import { type Authenticate, liveSessions } from './sessions';
+import { type ActorState, type Authenticate, recheckActors } from './sessions';
 
 const HELLO_TIMEOUT_MS = 15_000;
 const MAX_SUBSCRIPTIONS = 200;
@@ -58,7 +58,12 @@ export class Connection {
     this.framesThisBeat = 0;
   }
 
-  close(code: number, reason?: string): void {
+  /** An account whose role has changed connects again as what it now is. */
+  closeUnlessSame(state: ActorState): void {
+    if (state !== 'same') this.close(state === 'gone' ? CLOSE_UNAUTHENTICATED : CLOSE_TRY_AGAIN);
+  }
+
+  private close(code: number, reason?: string): void {
     this.release();
     this.socket.close(code, reason);
   }
@@ -95,9 +100,9 @@ export class Connection {
     }
   }
 
-  private async recheckSession({ sessionId }: Actor): Promise<void> {
-    const live = await liveSessions(this.context.services, [sessionId]).catch(() => null);
-    if (!live?.has(sessionId)) this.close(live ? CLOSE_UNAUTHENTICATED : CLOSE_TRY_AGAIN);
+  private async recheckSession(actor: Actor): Promise<void> {
+    const stateOf = await recheckActors(this.context.services, [actor]).catch(() => null);
+    this.closeUnlessSame(stateOf?.(actor) ?? 'changed');
   }
 
   private handle(actor: Actor, frame: ClientFrame): void {

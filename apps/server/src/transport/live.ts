@@ -1,10 +1,10 @@
-import { CLOSE_UNAUTHENTICATED, LIVE_PATH } from '@errand/contract';
+import { LIVE_PATH } from '@errand/contract';
 import websocket from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 import { recheckSubscriptions } from '../events/subscription';
 import { type Repeater, repeat } from '../runtime/repeater';
 import { Connection, type LiveContext } from './connection';
-import { liveSessions } from './sessions';
+import { recheckActors } from './sessions';
 
 const MAX_FRAME_BYTES = 4096;
 const BEAT_MS = 30_000;
@@ -30,16 +30,14 @@ export async function serveLive(app: FastifyInstance, context: LiveContext): Pro
 
   async function recheck(): Promise<void> {
     const signedIn = [...connections].flatMap((connection) =>
-      connection.actor ? [{ connection, sessionId: connection.actor.sessionId }] : [],
+      connection.actor ? [{ connection, actor: connection.actor }] : [],
     );
     if (signedIn.length === 0) return;
-    const live = await liveSessions(
+    const stateOf = await recheckActors(
       services,
-      signedIn.map(({ sessionId }) => sessionId),
+      signedIn.map(({ actor }) => actor),
     );
-    for (const { connection, sessionId } of signedIn) {
-      if (!live.has(sessionId)) connection.close(CLOSE_UNAUTHENTICATED);
-    }
+    for (const { connection, actor } of signedIn) connection.closeUnlessSame(stateOf(actor));
     await recheckSubscriptions(
       services,
       signedIn.flatMap(({ connection }) => [...connection.subscriptions.values()]),

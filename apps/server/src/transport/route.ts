@@ -14,6 +14,7 @@ import { keyedHash } from '../runtime/keyed-hash';
 import type { Services } from '../runtime/services';
 import { type Change, lockTask } from '../tasks/change';
 import { readTaskView } from '../tasks/task-view';
+import { logStaffAction } from './audit';
 import { runOnce } from './idempotency';
 
 /** A request that has passed its endpoint's access rule and schema. */
@@ -71,7 +72,12 @@ export function command<Name extends NameOf<'command'>, Outcome>(name: Name, ste
         key,
         requestHash: keyedHash(services, name, JSON.stringify(input)),
       };
-      return steps.reply(services, call, await runOnce(services, attempt, (work) => steps.run(work, call)));
+      const outcome = await runOnce(services, attempt, async (work) => {
+        const result = await steps.run(work, call);
+        if (actor?.role === 'staff' && !isRefusal(result)) await logStaffAction(work, actor.userId, name, call.input);
+        return result;
+      });
+      return steps.reply(services, call, outcome);
     },
   };
 }
@@ -93,14 +99,19 @@ type TaskCommandName = {
   [Name in NameOf<'command'>]: OutputOf<Name> extends TaskView ? Name : never;
 }[NameOf<'command'>];
 
-/** The usual command: lock the caller's task, change it, and reply with their view of it. */
+/**
+ * The usual command: lock the caller's task, change it, and reply with their view of it.
+ * One that names a `version` applies only to the task as its caller saw it.
+ */
 export function taskCommand<Name extends TaskCommandName>(
   name: Name,
   apply: (change: Change, input: ParsedInputOf<Name>) => Promise<unknown>,
 ): Route {
   return command<TaskCommandName, null>(name, {
     async run(work, { actor, input }) {
-      const result = await apply(await lockTask(work, input.taskId, actor), input as ParsedInputOf<Name>);
+      const change = await lockTask(work, input.taskId, actor);
+      if ('version' in input && input.version !== change.task.version) throw new Refusal('task_changed');
+      const result = await apply(change, input as ParsedInputOf<Name>);
       return isRefusal(result) ? result : null;
     },
     reply: replyTask,

@@ -80,13 +80,17 @@ export function authenticator(services: Services): Authenticate {
   };
 }
 
-/** Which of these sessions are still good. */
-export async function liveSessions({ db, clock }: Services, sessionIds: string[]): Promise<Set<string>> {
+export type ActorState = 'same' | 'changed' | 'gone';
+
+/** Gives a test of whether an actor is as they signed in: their session still good, and their role the same. */
+export async function recheckActors({ db, clock }: Services, actors: Actor[]): Promise<(actor: Actor) => ActorState> {
   const sessions = await db
     .selectFrom('sessions')
-    .select('id')
-    .where('id', '=', anyOf(sessionIds))
+    .innerJoin('users', 'users.id', 'sessions.user_id')
+    .select(['sessions.id', 'role'])
+    .where('sessions.id', '=', anyOf(actors.map(({ sessionId }) => sessionId)))
     .where('expires_at', '>', clock.now())
     .execute();
-  return new Set(sessions.map(({ id }) => id));
+  const roles = new Map(sessions.map(({ id, role }) => [id, role]));
+  return ({ sessionId, role }) => (!roles.has(sessionId) ? 'gone' : roles.get(sessionId) === role ? 'same' : 'changed');
 }

@@ -1,47 +1,20 @@
 import { Refusal } from '@errand/contract';
-import { isAmong, liveStatuses, unpaidStatuses } from '@errand/domain';
 import { sql } from 'kysely';
 import { anyOf } from '../db/any-of';
 import type { Work } from '../events/work';
 import { eraseChats } from '../features/chat/writing';
 import { erasePhotos } from '../features/photos/erase';
 import { topics } from '../providers/bus';
-import { lockCustomer } from '../tasks/customer-lock';
+import { lockAccount } from '../tasks/account-lock';
+import { discardUnpaidTasks, lockSettledTasks } from '../tasks/customer-tasks';
 import { command, type Route, replyNothing } from '../transport/route';
 import { endSessions } from '../transport/sessions';
 
-/** Locks all the customer's tasks and gives their ids, once nothing about them is open. */
-async function lockSettledTasks({ tx }: Work, userId: string): Promise<string[]> {
-  const tasks = await tx
-    .selectFrom('tasks')
-    .select(['id', 'status'])
-    .where('customer_id', '=', userId)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  if (tasks.some(({ status }) => isAmong(status, liveStatuses))) throw new Refusal('account_has_open_task');
-
-  const taskIds = tasks.map(({ id }) => id);
-  const moving = await tx
-    .selectFrom('payments')
-    .select('id')
-    .where('task_id', '=', anyOf(taskIds))
-    .where((payment) => payment('status', '=', 'authorized').or(payment.and({ kind: 'refund', status: 'created' })))
-    .executeTakeFirst();
-  if (moving) throw new Refusal('account_has_open_refund');
-  return taskIds;
-}
-
 /** Leaves each task its category, times and amounts, for the payment records. */
 async function anonymiseTasks(work: Work, taskIds: string[]): Promise<void> {
-  const { tx, now } = work;
+  const { tx } = work;
   const ids = anyOf(taskIds);
-  await tx
-    .updateTable('tasks')
-    .set({ status: 'draft', discarded_at: now, due_at: null })
-    .where('id', '=', ids)
-    .where('status', 'in', unpaidStatuses)
-    .execute();
+  await discardUnpaidTasks(work, taskIds);
   await tx
     .updateTable('tasks')
     .set({
@@ -61,6 +34,8 @@ async function anonymiseTasks(work: Work, taskIds: string[]): Promise<void> {
   await tx.deleteFrom('stops').where('task_id', '=', ids).execute();
   await tx.updateTable('extra_charges').set({ reason: '' }).where('task_id', '=', ids).execute();
   await tx.updateTable('ratings').set({ comment: null }).where('task_id', '=', ids).execute();
+  await tx.updateTable('problem_reports').set({ note: '' }).where('task_id', '=', ids).execute();
+  await tx.updateTable('audit_log').set({ reason: null }).where('task_id', '=', ids).execute();
 
   // An offer in a partner's feed names the locality.
   const offered = await tx.deleteFrom('offers').where('task_id', '=', ids).returning('partner_id').execute();
@@ -75,9 +50,11 @@ async function anonymiseTasks(work: Work, taskIds: string[]): Promise<void> {
 
 async function deleteAccount(work: Work, userId: string): Promise<void> {
   const { tx, now } = work;
-  await lockCustomer(work, userId);
-  const taskIds = await lockSettledTasks(work, userId);
+  await lockAccount(work, userId);
+  const taskIds = await lockSettledTasks(work, userId, (open) => new Refusal(`account_has_open_${open}`));
   await anonymiseTasks(work, taskIds);
+  await tx.deleteFrom('partner_applications').where('user_id', '=', userId).execute();
+  await tx.updateTable('audit_log').set({ reason: null }).where('partner_id', '=', userId).execute();
   await erasePhotos(work, userId, await eraseChats(work, taskIds));
 
   await tx.deleteFrom('family_members').where('owner_id', '=', userId).execute();

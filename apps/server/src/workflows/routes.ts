@@ -12,10 +12,15 @@ import { feedChannel } from '../features/feed/channel';
 import { feedRoutes } from '../features/feed/routes';
 import { partnerLocationChannel, taskChannel } from '../features/fulfilment/channels';
 import { fulfilmentRoutes } from '../features/fulfilment/routes';
+import { operationsRoutes } from '../features/operations/routes';
+import { oversightRoutes } from '../features/oversight/routes';
+import { partnerRoutes } from '../features/partners/routes';
 import { paymentRoutes } from '../features/payments/routes';
+import { payoutRoutes } from '../features/payouts/routes';
 import { photoRoutes } from '../features/photos/routes';
 import { platformRoutes } from '../features/platform/routes';
 import { reviewRoutes } from '../features/review/routes';
+import { supportRoutes } from '../features/support/routes';
 import type { Route } from '../transport/route';
 import { checkoutRoutes } from './checkout';
 import { deleteAccountRoute } from './delete-account';
@@ -35,7 +40,12 @@ export const routes: Route[] = [
   ...photoRoutes,
   ...earningsRoutes,
   ...feedRoutes,
+  ...supportRoutes,
   ...reviewRoutes,
+  ...operationsRoutes,
+  ...partnerRoutes,
+  ...payoutRoutes,
+  ...oversightRoutes,
 ];
 
 export const channels: Channels = {

@@ -7,10 +7,13 @@ export const RatingInput = z.object({ stars: z.int().min(1).max(5), comment: tex
 
 export const Earning = TaskView.pick({ category: true, locality: true, currency: true }).extend({
   taskId: Id,
-  /** The booking's payout or, for a cancelled task, the cancellation fee. */
+  /** The booking's payout, a cancellation fee, or what staff paid for a task that did not run its course. */
   payoutMinor: AmountMinor,
+  /** Taken back toward a refund to the customer. */
+  deductedMinor: AmountMinor,
   extrasMinor: AmountMinor,
   tipMinor: AmountMinor,
+  /** Cancelled, or handed to someone else. */
   wasCancelled: z.boolean(),
   endedAt: Instant,
 });

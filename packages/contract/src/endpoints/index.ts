@@ -8,10 +8,15 @@ import { dispatchEndpoints } from './dispatch';
 import { earningsEndpoints } from './earnings';
 import { feedEndpoints } from './feed';
 import { fulfilmentEndpoints } from './fulfilment';
+import { operationsEndpoints } from './operations';
+import { oversightEndpoints } from './oversight';
+import { partnerEndpoints } from './partners';
 import { paymentEndpoints } from './payments';
+import { payoutEndpoints } from './payouts';
 import { photoEndpoints } from './photos';
 import { platformEndpoints } from './platform';
 import { reviewEndpoints } from './review';
+import { supportEndpoints } from './support';
 
 export * from './accounts';
 export * from './areas';
@@ -22,10 +27,15 @@ export * from './dispatch';
 export * from './earnings';
 export * from './feed';
 export * from './fulfilment';
+export * from './operations';
+export * from './oversight';
+export * from './partners';
 export * from './payments';
+export * from './payouts';
 export * from './photos';
 export * from './platform';
 export * from './review';
+export * from './support';
 
 export const endpoints = {
   ...platformEndpoints,
@@ -40,7 +50,12 @@ export const endpoints = {
   ...photoEndpoints,
   ...earningsEndpoints,
   ...feedEndpoints,
+  ...supportEndpoints,
   ...reviewEndpoints,
+  ...operationsEndpoints,
+  ...partnerEndpoints,
+  ...payoutEndpoints,
+  ...oversightEndpoints,
 };
 
 export type Endpoints = typeof endpoints;

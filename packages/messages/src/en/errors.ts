@@ -45,8 +45,8 @@ export const errors = {
   task_changed: 'This task has changed since you opened it. Please read it again.',
   cancellation_fee_changed: 'The cancellation fee is now {{amount}}. Please check it again.',
   offer_gone: 'This task is no longer available.',
-  partner_busy: 'You already have a task at that time.',
-  partner_not_approved: 'Your partner account isn’t active. Please contact support.',
+  partner_busy: 'That clashes with another task already taken.',
+  partner_not_approved: 'This partner account isn’t active. Please contact support.',
   completion_code_wrong: 'Wrong code. Tries left: {{triesLeft}}.',
   completion_code_locked: 'Too many wrong codes. Entry is locked for {{minutes}} min. Please contact support.',
   completion_code_needs_staff: 'Too many wrong codes. Please contact support to unlock this task.',
@@ -55,6 +55,7 @@ export const errors = {
   amount_too_high: 'The most you can enter is {{amount}}.',
   feedback_closed: 'A task can be rated and tipped for 7 days after it is completed.',
   already_rated: 'You have already rated this task.',
+  problem_limit_reached: 'Our team already has your reports on this task, and will be in touch.',
   already_tipped: 'You have already tipped for this task.',
   calls_disabled: 'Video calls are switched off for now. You can still chat.',
   call_limit_reached: 'This call has reconnected too often. End it and call again.',
@@ -65,6 +66,11 @@ export const errors = {
   photo_too_large: 'That file is too large. A photo can be up to {{megabytes}} MB.',
   photo_too_many_pixels: 'That picture is too large. A photo can be up to {{megapixels}} megapixels.',
   photo_limit_reached: 'You can add up to {{max}} photos a day. Try again tomorrow.',
+
+  application_changed: 'This has changed since you opened it. Please read it again.',
+  applicant_has_open_task: 'This applicant has a task or a payment open as a customer. Approve them once it has ended.',
+  nothing_owed: 'Nobody is owed anything in that currency right now.',
+  run_already_paid: 'This run has already been marked as paid.',
 
   command_refused: '{{reason}}',
 } as const satisfies Record<ErrorCode, string>;

@@ -87,7 +87,7 @@ export const feed = {
     tip: 'Tip of {{amount}} paid',
   },
   partnerEvents: {
-    assigned: 'You took this task',
+    assigned: 'This task is now yours',
     given_back: 'This task is no longer yours',
     en_route: 'You set off',
     on_task: 'You arrived',

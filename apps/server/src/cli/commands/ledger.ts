@@ -7,8 +7,9 @@ const MAX_FAULTS_SHOWN = 20;
 
 async function checkLedger(): Promise<void> {
   const faults = await withDatabase(auditLedger);
-  if (faults.length === 0) return printResult({ isSound: true }, 'The ledger agrees with every payment and task.');
-  const lines = faults.slice(0, MAX_FAULTS_SHOWN).map(({ taskId, problem }) => `  Task ${taskId}: ${problem}.`);
+  if (faults.length === 0)
+    return printResult({ isSound: true }, 'The ledger agrees with every payment, task and payout.');
+  const lines = faults.slice(0, MAX_FAULTS_SHOWN).map(({ subject, problem }) => `  ${subject}: ${problem}.`);
   throw refuseCommand('ledger_faulty', [`Faults in the ledger: ${faults.length}.`, ...lines].join('\n'));
 }
 
@@ -17,6 +18,6 @@ export function addLedgerCommand(program: Command): void {
     .command('ledger')
     .description('inspect the ledger')
     .command('check')
-    .description('compare the ledger with every payment and task')
+    .description('compare the ledger with every payment, task and payout')
     .action(checkLedger);
 }

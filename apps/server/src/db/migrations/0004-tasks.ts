@@ -39,6 +39,8 @@ create table tasks (
   end_cause text,
   end_reason text,
   created_at timestamptz not null,
+  booked_at timestamptz,
+  first_assigned_at timestamptz,
   ended_at timestamptz,
   discarded_at timestamptz,
   due_at timestamptz,
@@ -52,6 +54,10 @@ create unique index one_task_under_way on tasks (partner_id) where status in ('e
 create index tasks_of_customer on tasks (customer_id, ended_at, id);
 create index tasks_of_partner on tasks (partner_id, ended_at, id) where partner_id is not null;
 create index tasks_of_family_member on tasks (family_member_id) where family_member_id is not null;
+create index tasks_open on tasks (number)
+  where status in ('pending_review', 'booked', 'assigned', 'en_route', 'on_task');
+create index tasks_booked_in_area on tasks (area_id, booked_at) where booked_at is not null;
+create index tasks_on_site_phone on tasks (on_site_phone) where on_site_phone is not null;
 create index tasks_due on tasks (due_at) where due_at is not null;
 
 create table stops (
@@ -88,6 +94,8 @@ create table task_events (
   at timestamptz not null,
   primary key (task_id, seq)
 );
+
+create index task_events_given_back on task_events (actor_id) where type = 'give_back';
 
 create table offers (
   task_id uuid not null references tasks,

@@ -25,9 +25,20 @@ create index payments_due on payments (due_at) where due_at is not null;
 create unique index one_booking_or_tip on payments (task_id, kind) where is_applied and kind <> 'extra';
 create unique index one_payment_per_extra on payments (pays_for) where is_applied;
 
+create table payout_runs (
+  number bigint generated always as identity primary key,
+  currency text not null,
+  total_minor bigint not null,
+  partner_count integer not null,
+  created_at timestamptz not null,
+  paid_at timestamptz,
+  reference text
+);
+
 create table ledger_entries (
   id bigint generated always as identity primary key,
-  task_id uuid not null references tasks,
+  task_id uuid references tasks,
+  run_number bigint references payout_runs,
   payment_id uuid references payments,
   partner_id uuid references partner_profiles,
   reason text not null,
@@ -37,11 +48,13 @@ create table ledger_entries (
   currency text not null,
   at timestamptz not null,
   check (from_account <> to_account),
+  check ((task_id is null) <> (run_number is null)),
   check (('partner' in (from_account, to_account)) = (partner_id is not null)),
   unique (payment_id, reason)
 );
 create index ledger_of_task on ledger_entries (task_id);
-create index ledger_of_partner on ledger_entries (partner_id, at) where partner_id is not null;
+create index ledger_of_partner on ledger_entries (partner_id, at, id) where partner_id is not null;
+create unique index ledger_of_run on ledger_entries (run_number, partner_id) where run_number is not null;
 
 create function refuse_change() returns trigger language plpgsql as $$
   begin

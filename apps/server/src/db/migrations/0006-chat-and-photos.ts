@@ -5,6 +5,7 @@ create table photos (
   file_id uuid not null,
   width integer not null,
   height integer not null,
+  is_staff_only boolean not null default false,
   kept_until timestamptz not null
 );
 create index photos_of_owner on photos (owner_id);

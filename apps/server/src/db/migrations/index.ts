@@ -5,6 +5,7 @@ import { tasks } from './0004-tasks';
 import { money } from './0005-money';
 import { chatAndPhotos } from './0006-chat-and-photos';
 import { calls } from './0007-calls';
+import { operations } from './0008-operations';
 
 /** SQL for Postgres 15 and up, run in name order. A released migration is never edited: add another. */
 export const migrations: Record<string, string> = {
@@ -15,4 +16,5 @@ export const migrations: Record<string, string> = {
   '0005-money': money,
   '0006-chat-and-photos': chatAndPhotos,
   '0007-calls': calls,
+  '0008-operations': operations,
 };

@@ -1,3 +1,5 @@
+import type { Generated } from 'kysely';
+
 export interface ChatTables {
   photos: {
     id: string;
@@ -6,6 +8,8 @@ export interface ChatTables {
     file_id: string;
     width: number;
     height: number;
+    /** An ID document. */
+    is_staff_only: Generated<boolean>;
     /** Past this it is pruned, unless something has it. */
     kept_until: Date;
   };

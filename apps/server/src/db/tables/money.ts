@@ -1,11 +1,12 @@
-import type { PaymentView } from '@errand/contract';
+import type { ledgerAccounts, ledgerReasons, PaymentView } from '@errand/contract';
 import type { Generated } from 'kysely';
 
-/** `provider` is the outside world; `held` is a task's money until it ends; `refunding` is owed to the customer. */
-export type LedgerAccount = 'provider' | 'held' | 'refunding' | 'partner' | 'platform';
-
-export type LedgerReason =
-  'capture' | 'refund_ordered' | 'refund_sent' | 'payout' | 'extra' | 'tip' | 'cancellation_fee' | 'platform_fee';
+/**
+ * `provider` is where payments come from and refunds go. `held` is a task's money until it ends, `refunding` is owed
+ * to the customer, and `paying` is in a payout run that has yet to become `paid_out`.
+ */
+export type LedgerAccount = (typeof ledgerAccounts)[number];
+export type LedgerReason = (typeof ledgerReasons)[number];
 
 export interface MoneyTables {
   payments: {
@@ -30,10 +31,20 @@ export interface MoneyTables {
     /** When the sweep must next ask the provider about it. */
     due_at: Date | null;
   };
+  payout_runs: {
+    number: Generated<number>;
+    currency: string;
+    total_minor: number;
+    partner_count: number;
+    created_at: Date;
+    paid_at: Date | null;
+    reference: string | null;
+  };
   /** One row is both sides of an entry, so no entry can be unbalanced. */
   ledger_entries: {
     id: Generated<number>;
-    task_id: string;
+    task_id: string | null;
+    run_number: number | null;
     payment_id: string | null;
     partner_id: string | null;
     reason: LedgerReason;

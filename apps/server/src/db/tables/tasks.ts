@@ -29,6 +29,7 @@ export interface TaskTables {
     matched_exclusions: string[];
     exclusion_acknowledged: boolean;
     companion_terms_accepted: boolean;
+    /** Staff have read it and let it go ahead. */
     is_approved: Generated<boolean>;
     search_deadline: Date | null;
     /** Raised when a partner gives it back, which starts the extras afresh. */
@@ -42,6 +43,8 @@ export interface TaskTables {
     end_cause: CancelCause | null;
     end_reason: string | null;
     created_at: Date;
+    booked_at: Date | null;
+    first_assigned_at: Date | null;
     ended_at: Date | null;
     discarded_at: Date | null;
     /** When the sweep must next look at it: a step of the search, or the end of a review. */

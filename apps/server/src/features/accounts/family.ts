@@ -2,7 +2,7 @@ import { type FamilyMember, type ParsedInputOf, Refusal } from '@errand/contract
 import type { Db } from '../../db/database';
 import type { Work } from '../../events/work';
 import { readPhone } from '../../geography/phone';
-import { lockCustomer } from '../../tasks/customer-lock';
+import { lockAccount } from '../../tasks/account-lock';
 
 const MAX_FAMILY_MEMBERS = 50;
 
@@ -24,7 +24,7 @@ export async function saveFamilyMember(
   const { tx } = work;
   const phone = readPhone(input.phone, input.country ?? (await work.areas.defaultCountry(tx)));
   if (!phone) throw new Refusal('phone_invalid');
-  await lockCustomer(work, ownerId);
+  await lockAccount(work, ownerId);
   const others = (await listFamily(tx, ownerId)).filter(({ id }) => id !== input.memberId);
   if (others.length >= MAX_FAMILY_MEMBERS) throw new Refusal('family_limit_reached', { max: MAX_FAMILY_MEMBERS });
 
@@ -38,6 +38,6 @@ export async function saveFamilyMember(
 }
 
 export async function deleteFamilyMember(work: Work, ownerId: string, memberId: string): Promise<void> {
-  await lockCustomer(work, ownerId);
+  await lockAccount(work, ownerId);
   await work.tx.deleteFrom('family_members').where('id', '=', memberId).where('owner_id', '=', ownerId).execute();
 }

@@ -1,16 +1,16 @@
-import type { Account, FamilyMember, OutputOf } from '@errand/contract';
+import { type Account, type FamilyMember, type OutputOf, Refusal } from '@errand/contract';
 import { locale } from '@errand/messages';
 import { getCountries, getCountryCallingCode } from 'libphonenumber-js';
 import { transact } from '../../events/work';
 import type { Actor } from '../../runtime/actor';
 import type { Services } from '../../runtime/services';
-import { lockCustomer } from '../../tasks/customer-lock';
+import { lockAccount } from '../../tasks/account-lock';
 import { command, type Route, route } from '../../transport/route';
 import { endSessions, issueToken, startSession } from '../../transport/sessions';
 import { deleteFamilyMember, listFamily, saveFamilyMember } from './family';
 import { readIdentifier } from './identifier';
 import { redeemCode, sendCode } from './sign-in-codes';
-import { attachIdentifier, ensureUser, readAccount } from './users';
+import { attachIdentifier, ensureUser, isSuspended, readAccount } from './users';
 
 function replyAccount({ db }: Services, { actor }: { actor: Actor }): Promise<Account> {
   return readAccount(db, actor.userId);
@@ -46,6 +46,7 @@ export const accountRoutes: Route[] = [
       const refusal = await redeemCode(work, identifier, input.code);
       if (refusal) return refusal;
       const { id: userId } = await ensureUser(work, identifier, 'customer');
+      if (await isSuspended(work.tx, userId)) return new Refusal('partner_not_approved');
       return { userId, sessionId: await startSession(work, userId) };
     },
     reply: async (services, _call, { userId, sessionId }: { userId: string; sessionId: string }) => ({
@@ -69,7 +70,7 @@ export const accountRoutes: Route[] = [
         account_type: accountType,
         business_name: accountType === 'business' ? businessName : null,
       };
-      await lockCustomer(work, actor.userId);
+      await lockAccount(work, actor.userId);
       await work.tx
         .insertInto('customer_profiles')
         .values({ user_id: actor.userId, ...profile })

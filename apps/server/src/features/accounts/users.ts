@@ -41,6 +41,17 @@ export async function ensurePartner(writer: Writer, identifier: Identifier, name
   return id;
 }
 
+/** It holds the partner's row, so that a suspension cannot slip in between this and the new session. */
+export async function isSuspended(tx: Db, userId: string): Promise<boolean> {
+  const partner = await tx
+    .selectFrom('partner_profiles')
+    .select('standing')
+    .where('user_id', '=', userId)
+    .forShare()
+    .executeTakeFirst();
+  return partner?.standing === 'suspended';
+}
+
 export async function attachIdentifier({ tx }: Work, userId: string, identifier: Identifier): Promise<void> {
   if (await findUser(tx, identifier)) throw new Refusal('identifier_taken');
   await tx

@@ -1,13 +1,10 @@
 import { type DraftInput, Refusal } from '@errand/contract';
-import { type LatLng, matchExclusions, routeKm } from '@errand/domain';
+import { matchExclusions, routeKm } from '@errand/domain';
 import type { Work } from '../../events/work';
 import type { Area } from '../../geography/area-directory';
-import { nearestPlace } from '../../geography/gazetteer';
+import { localityOf } from '../../geography/locality';
 import { readPhone } from '../../geography/phone';
 import type { TaskRecord } from '../../tasks/task-record';
-
-/** Further than this, the nearest known place says nothing about a stop. */
-const LOCALITY_REACH_KM = 2;
 
 type Beneficiary = Pick<TaskRecord, 'for_whom' | 'family_member_id' | 'for_name' | 'on_site_name' | 'on_site_phone'>;
 
@@ -53,12 +50,6 @@ async function beneficiary({ tx }: Work, customerId: string, draft: DraftInput, 
   return { ...typed, ...contact, family_member_id: member.id, for_name: member.name };
 }
 
-/** From the gazetteer and never from the typed address, which may hold a door number. */
-async function localityOf({ tx }: Work, stop: LatLng | undefined, area: Area): Promise<string> {
-  const place = stop && (await nearestPlace(tx, stop));
-  return (place && place.distanceKm <= LOCALITY_REACH_KM && place.locality) || area.name;
-}
-
 export async function draftDetails(
   work: Work,
   customerId: string,
@@ -76,7 +67,7 @@ export async function draftDetails(
     category: draft.category,
     description: draft.description,
     photo_ids: draft.photoIds,
-    locality: await localityOf(work, draft.stops[0], area),
+    locality: (await localityOf(work.tx, draft.stops[0] ?? area.centre, area)).name,
     scheduled_at: draft.scheduledAt ? new Date(draft.scheduledAt) : null,
     estimated_minutes: draft.estimatedMinutes,
     distance_km: routeKm(draft.stops),

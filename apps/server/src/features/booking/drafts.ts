@@ -4,9 +4,9 @@ import { addMs, DAY_MS, isAmong, needsReview, unpaidStatuses } from '@errand/dom
 import type { Work } from '../../events/work';
 import type { Area } from '../../geography/area-directory';
 import type { Actor } from '../../runtime/actor';
+import { lockAccount } from '../../tasks/account-lock';
 import { attachPhotos } from '../../tasks/attach-photos';
 import { type Change, lockTask, move, record } from '../../tasks/change';
-import { lockCustomer } from '../../tasks/customer-lock';
 import { requote, writeQuote } from '../../tasks/quotes';
 import { awaitsReview, quoteValidUntil, type TaskRecord } from '../../tasks/task-record';
 import { type DraftDetails, draftDetails } from './draft-details';
@@ -86,7 +86,7 @@ async function editDraft(change: Change, stops: StopInput[], area: Area, details
 /** An edit ends the quote. Saving the same again changes nothing, so it does not disturb an open order. */
 export async function saveDraft(work: Work, actor: Actor, input: ParsedInputOf<'saveDraft'>): Promise<void> {
   const { tx } = work;
-  await lockCustomer(work, actor.userId);
+  await lockAccount(work, actor.userId);
   const area = await work.areas.holding(tx, input.stops);
   const details = await draftDetails(work, actor.userId, input, area);
   await attachPhotos(work, actor.userId, input.photoIds);

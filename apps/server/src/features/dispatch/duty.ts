@@ -1,30 +1,13 @@
 import { type Duty, Refusal } from '@errand/contract';
 import type { LatLng } from '@errand/domain';
-import { type RawBuilder, type SqlBool, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Work } from '../../events/work';
-import { topics } from '../../providers/bus';
 import type { Actor } from '../../runtime/actor';
 import type { Services } from '../../runtime/services';
+import { hurrySearches, hurrySearchesWaitingOn } from '../../tasks/offers';
 import { loadTask } from '../../tasks/task-record';
 import { viewOffer } from './offer-view';
 import { isWithinReach } from './reach';
-
-/** Brings some searches' next step forward. It skips locked tasks, which keeps the lock order, and their timers remain. */
-async function hurrySearches(work: Work, which: RawBuilder<SqlBool>): Promise<void> {
-  await sql`
-    update tasks set due_at = ${work.now} where id in (
-      select id from tasks where due_at > ${work.now} and status = 'booked' and ${which}
-      for no key update skip locked)`.execute(work.tx);
-  work.hint(topics.due);
-}
-
-/** For when a partner can no longer take what they have been offered. */
-export function hurrySearchesWaitingOn(work: Work, partnerId: string): Promise<void> {
-  return hurrySearches(
-    work,
-    sql`id in (select task_id from offers where partner_id = ${partnerId} and status = 'open')`,
-  );
-}
 
 export async function goOnline(work: Work, partnerId: string, point: LatLng): Promise<void> {
   await work.tx

@@ -1,6 +1,7 @@
 import { lockTask } from '../../tasks/change';
+import { takeBack } from '../../tasks/handover';
 import { command, type Route, replyNothing, replyTask, route } from '../../transport/route';
-import { acceptOffer, declineOffer, giveBack } from './assignment';
+import { acceptOffer, declineOffer } from './assignment';
 import { goOffline, goOnline, readDuty } from './duty';
 
 export const dispatchRoutes: Route[] = [
@@ -19,7 +20,7 @@ export const dispatchRoutes: Route[] = [
     reply: readDuty,
   }),
   command('giveBack', {
-    run: async (work, { actor, input }) => giveBack(await lockTask(work, input.taskId, actor)),
+    run: async (work, { actor, input }) => takeBack(await lockTask(work, input.taskId, actor)),
     reply: replyNothing,
   }),
 ];

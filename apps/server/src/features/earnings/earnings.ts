@@ -1,15 +1,10 @@
 import type { Earning, OutputOf } from '@errand/contract';
 import { startOfDay, zonedIso } from '@errand/domain/schedule';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { PAGE_SIZE, toPage } from '../../db/paging';
-import type { LedgerReason } from '../../db/tables/money';
+import { balanceOf, sumFor } from '../../ledger/balances';
 import type { Services } from '../../runtime/services';
-import { endedBefore } from '../../tasks/history';
-
-function sumFor(...reasons: LedgerReason[]): RawBuilder<number> {
-  return sql`coalesce(sum(amount_minor) filter (where reason in (${sql.join(reasons.map(sql.lit))})), 0)`;
-}
 
 export async function todaysEarnings(
   { db, areas, clock }: Services,
@@ -18,7 +13,7 @@ export async function todaysEarnings(
   const own = db
     .selectFrom('ledger_entries as entry')
     .where('entry.partner_id', '=', partnerId)
-    .where('to_account', '=', 'partner');
+    .where('entry.task_id', 'is not', null);
   const lastWorked = await own
     .innerJoin('tasks', 'tasks.id', 'entry.task_id')
     .select(['tasks.timezone', 'entry.currency'])
@@ -30,7 +25,7 @@ export async function todaysEarnings(
 
   const today = await own
     .select([
-      sumFor('payout', 'cancellation_fee', 'extra', 'tip').as('amountMinor'),
+      balanceOf('partner').as('amountMinor'),
       sumFor('tip').as('tipsMinor'),
       sql<number>`count(*) filter (where reason = 'payout')`.as('taskCount'),
     ])
@@ -40,41 +35,44 @@ export async function todaysEarnings(
   return { ...today, currency: lastWorked.currency };
 }
 
+/** Led by the partner's first entry on each task, since staff can pay for a task that has gone on to someone else. */
 export async function listEarnings(
   db: Db,
   partnerId: string,
   before: string | undefined,
 ): Promise<OutputOf<'listEarnings'>> {
-  const found = await db
-    .selectFrom('tasks')
-    .crossJoinLateral((task) =>
-      task
-        .selectFrom('ledger_entries')
+  const own = db.selectFrom('ledger_entries as own').where('own.partner_id', '=', partnerId);
+  const ofTask = own.where('own.task_id', '=', sql.ref<string>('first.task_id'));
+  let query = db
+    .selectFrom('ledger_entries as first')
+    .innerJoin('tasks', 'tasks.id', 'first.task_id')
+    .crossJoinLateral(
+      ofTask
         .select([
-          sumFor('payout', 'cancellation_fee').as('payoutMinor'),
+          sumFor('payout', 'cancellation_fee', 'compensation').as('payoutMinor'),
           sumFor('extra').as('extrasMinor'),
           sumFor('tip').as('tipMinor'),
+          sumFor('partner_refund').as('deductedMinor'),
         ])
-        .whereRef('task_id', '=', 'tasks.id')
-        .having(sql<boolean>`bool_or(to_account = 'partner')`)
+        .having(sql<boolean>`min(own.id) = first.id`)
         .as('earned'),
     )
-    .select(['tasks.id as taskId', 'category', 'locality', 'currency', 'status', 'timezone', 'ended_at'])
+    .select(['tasks.id as taskId', 'category', 'locality', 'first.currency', 'timezone', 'first.at'])
+    .select(sql<boolean>`status <> 'completed' or tasks.partner_id <> first.partner_id`.as('wasCancelled'))
     .selectAll('earned')
-    .where('tasks.partner_id', '=', partnerId)
-    .where(endedBefore(before))
-    .orderBy('ended_at', 'desc')
-    .orderBy('tasks.id', 'desc')
+    .where('first.partner_id', '=', partnerId);
+  if (before) {
+    const cursor = own.select(['own.at', 'own.id']).where('own.task_id', '=', before).orderBy('own.id').limit(1);
+    query = query.where(sql<boolean>`(first.at, first.id) < ${cursor}`);
+  }
+  const found = await query
+    .orderBy('first.at', 'desc')
+    .orderBy('first.id', 'desc')
     .limit(PAGE_SIZE + 1)
-    .$narrowType<{ ended_at: Date }>()
     .execute();
   const { rows, next } = toPage(found, (row) => row.taskId);
-  const earnings = rows.map(
-    ({ status, timezone, ended_at, ...row }): Earning => ({
-      ...row,
-      wasCancelled: status === 'cancelled',
-      endedAt: zonedIso(ended_at, timezone),
-    }),
-  );
-  return { earnings, next };
+  return {
+    earnings: rows.map(({ timezone, at, ...row }): Earning => ({ ...row, endedAt: zonedIso(at, timezone) })),
+    next,
+  };
 }

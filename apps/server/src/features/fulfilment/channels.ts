@@ -18,7 +18,7 @@ export const taskChannel: Channel<'task'> = {
   heads: taskVersions,
   async read({ db }, actor, taskId, after) {
     const task = await loadTaskFor(db, actor, taskId);
-    return { seq: task.version, data: task.version === after ? null : viewTask(task, actor.role) };
+    return { seq: task.version, data: task.version === after ? null : viewTask(task, actor) };
   },
 };
 

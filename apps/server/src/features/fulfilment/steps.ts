@@ -1,8 +1,8 @@
 import { Refusal } from '@errand/contract';
 import { codeEntry, isCodeLocked } from '@errand/domain';
-import { assertCanMove, type Change, logMilestone, move, record, tell } from '../../tasks/change';
+import { assertCanMove, type Change, move, record, tell } from '../../tasks/change';
 import { checkPartner, isUnderWay } from '../../tasks/partner-time';
-import { shareOut } from '../../tasks/settlement';
+import { completeAndPay } from '../../tasks/settlement';
 import { minutesUntil } from '../../transport/limits';
 
 export async function setOff(change: Change): Promise<void> {
@@ -57,10 +57,6 @@ export async function completeTask(change: Change, code: string): Promise<Refusa
     return lockRefusal(change) ?? new Refusal('completion_code_wrong', { triesLeft });
   }
 
-  await move(change, 'complete');
-  await shareOut(change);
-  tell(change, task.customer_id, { type: 'completed' });
-  tell(change, task.partner_id, { type: 'completed' });
-  await logMilestone(change, 'task_completed');
+  await completeAndPay(change);
   return null;
 }

@@ -1,11 +1,17 @@
 import type { OutputOf, ParsedInputOf, TaskSummary } from '@errand/contract';
 import { listOf } from '@errand/domain';
 import { zonedIso } from '@errand/domain/schedule';
+import { type RawBuilder, type SqlBool, sql } from 'kysely';
 import { PAGE_SIZE, toPage } from '../../db/paging';
 import type { Actor } from '../../runtime/actor';
 import type { Services } from '../../runtime/services';
-import { endedBefore } from '../../tasks/history';
 import { unreadCount } from '../../tasks/unread-messages';
+
+function endedBefore(cursorTaskId: string | undefined): RawBuilder<SqlBool> {
+  return cursorTaskId
+    ? sql`(tasks.ended_at, tasks.id) < (select ended_at, id from tasks where id = ${cursorTaskId})`
+    : sql`tasks.ended_at is not null`;
+}
 
 export async function listTasks(
   { db, clock }: Services,

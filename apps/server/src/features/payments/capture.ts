@@ -13,6 +13,7 @@ async function fundBooking(change: Change, payment: PaymentRecord): Promise<bool
 
   await move(change, 'book', {
     completion_code: change.random.digits(COMPLETION_CODE_DIGITS),
+    booked_at: now,
     search_deadline: searchDeadline(task.scheduled_at, now),
     due_at: now,
   });

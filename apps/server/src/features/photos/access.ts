@@ -23,5 +23,6 @@ function forPartner(userId: string): RawBuilder<boolean> {
 /** A condition on `photos`: the one place that decides who sees one. */
 export function isVisibleTo({ role, userId }: Actor): RawBuilder<boolean> {
   if (role === 'staff') return sql.lit(true);
-  return sql`(photos.owner_id = ${userId} or ${role === 'customer' ? forCustomer(userId) : forPartner(userId)})`;
+  return sql`not photos.is_staff_only
+    and (photos.owner_id = ${userId} or ${role === 'customer' ? forCustomer(userId) : forPartner(userId)})`;
 }

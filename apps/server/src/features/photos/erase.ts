@@ -10,6 +10,8 @@ const PHOTOS_PER_CHECK = 500;
 const IS_UNATTACHED = sql<boolean>`
   not exists (select from messages m where m.photo_id = photos.id)
   and not exists (select from partner_profiles p where p.photo_id = photos.id)
+  and not exists (select from partner_applications a where a.photo_id = photos.id)
+  and not exists (select from partner_applications a where a.document_photo_id = photos.id)
   and not exists (select from tasks t
     where t.photo_ids <> '{}' and t.photo_ids @> array[photos.id] and t.discarded_at is null)`;
 

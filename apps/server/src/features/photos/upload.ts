@@ -3,8 +3,8 @@ import { addMs, DAY_MS, HOUR_MS } from '@errand/domain';
 import type { Db } from '../../db/database';
 import { transact, type Work } from '../../events/work';
 import type { Services } from '../../runtime/services';
+import { lockAccount } from '../../tasks/account-lock';
 import { keptUntil } from '../../tasks/attach-photos';
-import { lockCustomer } from '../../tasks/customer-lock';
 import { type Limit, spendShared } from '../../transport/limits';
 import { fileKey, photoSizes } from './files';
 import { reEncode } from './re-encode';
@@ -21,7 +21,7 @@ async function findOwn(db: Db, ownerId: string, photoId: string): Promise<Photo 
 
 async function claimFiles(work: Work, ownerId: string, fileId: string, photo: Photo): Promise<Photo> {
   const { tx, now } = work;
-  await lockCustomer(work, ownerId);
+  await lockAccount(work, ownerId);
   const { numInsertedOrUpdatedRows: isFirst } = await tx
     .insertInto('photos')
     .values({ ...photo, owner_id: ownerId, file_id: fileId, kept_until: keptUntil(now) })

@@ -1,0 +1,5 @@
+import { type RawBuilder, sql } from 'kysely';
+
+export function countIf(condition: RawBuilder<unknown>): RawBuilder<number> {
+  return sql`count(*) filter (where ${condition})`;
+}

@@ -1,0 +1,116 @@
+import {
+  type OutputOf,
+  type ParsedInputOf,
+  type PartnerEntry,
+  type PartnerFile,
+  Refusal,
+  type Standing,
+} from '@errand/contract';
+import { type RawBuilder, sql } from 'kysely';
+import { countIf } from '../../db/count-if';
+import type { Db } from '../../db/database';
+import { PAGE_SIZE, toPage } from '../../db/paging';
+import { peopleMatching } from '../../db/people-search';
+import type { Work } from '../../events/work';
+import type { Services } from '../../runtime/services';
+import { hurrySearchesWaitingOn } from '../../tasks/offers';
+import { IS_HELD } from '../../tasks/statuses';
+import { partnerCard } from '../../tasks/task-view';
+import { endSessions } from '../../transport/sessions';
+
+interface RosterRow
+  extends Pick<
+    PartnerFile,
+    'id' | 'standing' | 'phone' | 'email' | 'isOnline' | 'documentPhotoId' | 'payTo' | 'application'
+  > {
+  name: string;
+  photo_id: string | null;
+  rating_sum: number;
+  rating_count: number;
+  since: Date;
+}
+
+/** Partners and applicants as one list. */
+const ROSTER: RawBuilder<RosterRow> = sql`(
+  select users.id, phone, email, coalesce(p.standing, a.status) as standing, coalesce(p.name, a.name) as name,
+    coalesce(p.photo_id, a.photo_id) as photo_id, coalesce(rating_sum, 0) as rating_sum, coalesce(rating_count, 0) as rating_count,
+    coalesce(is_online, false) as "isOnline", coalesce(a.submitted_at, users.created_at) as since,
+    a.document_photo_id as "documentPhotoId", coalesce(a.pay_to, '') as "payTo", a.attempt as application
+  from partner_profiles p full join partner_applications a using (user_id) join users on users.id = user_id)`;
+
+function toEntry(row: RosterRow): PartnerEntry {
+  const { id, standing, phone, email, isOnline } = row;
+  return { ...partnerCard(row), id, standing, phone, email, isOnline, since: row.since.toISOString() };
+}
+
+export async function searchPartners(
+  db: Db,
+  { standing, text, before }: ParsedInputOf<'searchPartners'>,
+): Promise<OutputOf<'searchPartners'>> {
+  let query = db.selectFrom(ROSTER.as('roster')).selectAll();
+  if (standing) query = query.where('standing', '=', standing);
+  if (text) query = query.where(sql<boolean>`id in ${peopleMatching(text)}`);
+  if (before)
+    query = query.where(sql<boolean>`(since, id) < (select since, id from ${ROSTER} as last where id = ${before})`);
+  const found = await query
+    .orderBy('since', 'desc')
+    .orderBy('id', 'desc')
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  const { rows, next } = toPage(found, (row) => row.id);
+  return { partners: rows.map(toEntry), next };
+}
+
+export async function readPartnerFile(
+  { db }: Services,
+  { input }: { input: { partnerId: string } },
+): Promise<PartnerFile> {
+  const { partnerId } = input;
+  const row = await db
+    .selectFrom(ROSTER.as('roster'))
+    .selectAll()
+    .where('id', '=', partnerId)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  const own = db.selectFrom('tasks').where('partner_id', '=', partnerId);
+  const tasks = await own
+    .select([
+      countIf(IS_HELD).as('held'),
+      countIf(sql`status = 'completed'`).as('completed'),
+      sql<number>`(select count(*) from task_events where type = 'give_back' and actor_id = ${partnerId})`.as(
+        'givenBack',
+      ),
+    ])
+    .executeTakeFirstOrThrow();
+  const ratings = await own
+    .innerJoin('ratings', 'ratings.task_id', 'tasks.id')
+    .select(['tasks.id as taskId', 'stars', 'comment', 'ratings.created_at as at'])
+    .orderBy('ended_at', 'desc')
+    .limit(PAGE_SIZE)
+    .execute();
+  const { documentPhotoId, payTo, application } = row;
+  return {
+    ...toEntry(row),
+    documentPhotoId,
+    payTo,
+    application,
+    tasks,
+    ratings: ratings.map((rating) => ({ ...rating, at: rating.at.toISOString() })),
+  };
+}
+
+/** Either way the partner is left offline and signed out. */
+export async function setStanding(
+  work: Work,
+  partnerId: string,
+  standing: Extract<Standing, 'approved' | 'suspended'>,
+): Promise<void> {
+  await work.tx
+    .updateTable('partner_profiles')
+    .set({ standing, is_online: false })
+    .where('user_id', '=', partnerId)
+    .where('standing', '<>', standing)
+    .returning('user_id')
+    .executeTakeFirstOrThrow(() => new Refusal('application_changed'));
+  await endSessions(work, partnerId);
+  await hurrySearchesWaitingOn(work, partnerId);
+}
