@@ -1,4 +1,4 @@
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzipSync } from 'node:zlib';
@@ -13,12 +13,11 @@ const sharedSources = ['domain', 'contract', 'client', 'messages'].map((name) =>
 export function buildServer(): Promise<void> {
   return unlessUpToDate(serverDir, ['apps/server/src', ...sharedSources], async () => {
     const { build } = await import('esbuild');
-    rmSync(serverDir, { recursive: true, force: true });
     await build({
       entryPoints: [join(root, 'apps/server/src/cli/main.ts')],
       outdir: serverDir,
       bundle: true,
-      // Each command then loads only what it uses.
+      // Each command then loads only what it uses. Old chunks stay, as a running server may yet ask for one.
       splitting: true,
       format: 'esm',
       platform: 'node',
