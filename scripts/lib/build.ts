@@ -14,7 +14,10 @@ export function buildServer(): Promise<void> {
   return unlessUpToDate(serverDir, ['apps/server/src', ...sharedSources], async () => {
     const { build } = await import('esbuild');
     await build({
-      entryPoints: [join(root, 'apps/server/src/cli/main.ts')],
+      entryPoints: {
+        main: join(root, 'apps/server/src/cli/main.ts'),
+        'import-worker': join(root, 'apps/server/src/features/areas/import-worker.ts'),
+      },
       outdir: serverDir,
       bundle: true,
       // Each command then loads only what it uses. Old chunks stay, as a running server may yet ask for one.

@@ -3,6 +3,7 @@ import {
   type EndpointName,
   endpoints,
   type InputOf,
+  isRefusal,
   type OutputOf,
   Problem,
   pathFields,
@@ -45,6 +46,8 @@ const TIMEOUT_MS = 12_000;
 /** A photo on a weak signal. */
 const BYTES_TIMEOUT_MS = 120_000;
 const RETRY_DELAYS_MS = [250, 750];
+/** How a proxy says that no server took the request. */
+const GATEWAY_STATUSES = [502, 503, 504];
 
 /** Sends with the token, and reads the reply. For the few requests that are not in the contract. */
 export type Send = <Reply>(request: HttpRequest) => Promise<Reply>;
@@ -73,7 +76,8 @@ export function createSend(options: HttpOptions, session: Session): Send {
     if (response.ok) return reply;
     const problem = Problem.safeParse(reply).data;
     if (problem?.code === 'unauthenticated') session.noteRejected(token);
-    throw new Refusal(problem?.code ?? 'internal', problem?.details);
+    const otherwise = GATEWAY_STATUSES.includes(response.status) ? 'unavailable' : 'internal';
+    throw new Refusal(problem?.code ?? otherwise, problem?.details);
   }
 
   // Every endpoint is safe to repeat. A request that timed out is not repeated, as its caller has waited long enough.
@@ -84,11 +88,18 @@ export function createSend(options: HttpOptions, session: Session): Send {
         return (await sendOnce(request)) as Reply;
       } catch (error) {
         const delayMs = RETRY_DELAYS_MS[tries];
-        if ((error as Refusal).code !== 'offline' || delayMs === undefined || Date.now() > giveUpAt) throw error;
+        if (!isRefusal(error, 'offline', 'unavailable') || delayMs === undefined || Date.now() > giveUpAt) throw error;
         await new Promise((resolve) => setTimeout(resolve, delayMs));
       }
     }
   };
+}
+
+function withQuery(path: string, fields: [name: string, value: unknown][]): string {
+  // A query string cannot say null, which is what an absent page marker becomes once it has been stored as JSON.
+  const given = fields.filter(([, value]) => value !== null);
+  const query = new URLSearchParams(given.map(([name, value]) => [name, String(value)])).toString();
+  return query ? `${path}?${query}` : path;
 }
 
 function toRequest(endpoint: Endpoint, input: Record<string, unknown>, idempotencyKey: () => string): HttpRequest {
@@ -97,26 +108,19 @@ function toRequest(endpoint: Endpoint, input: Record<string, unknown>, idempoten
   const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(input[name])));
   const fields = Object.entries(input).filter(([name, value]) => value !== undefined && !inPath.includes(name));
   if (method === 'GET') {
-    // A query string cannot say null, which is what an absent page marker becomes once it has been stored as JSON.
-    const given = fields.filter(([, value]) => value !== null);
-    const query = new URLSearchParams(given.map(([name, value]) => [name, String(value)])).toString();
-    return {
-      method,
-      path: query ? `${path}?${query}` : path,
-      download,
-      timeoutMs: download ? BYTES_TIMEOUT_MS : undefined,
-    };
+    return { method, path: withQuery(path, fields), download, timeoutMs: download ? BYTES_TIMEOUT_MS : undefined };
   }
+  const headers = {
+    'content-type': upload ? UPLOAD_TYPE : 'application/json',
+    ...(endpoint.kind === 'command' ? { 'idempotency-key': idempotencyKey() } : null),
+  };
   if (upload) {
     const body = input.bytes as Uint8Array<ArrayBuffer>;
     // A server that refuses a body in mid-flight looks like a lost connection.
     if (body.length > upload.maxBytes) throw upload.tooLarge();
-    return { method, path, headers: { 'content-type': UPLOAD_TYPE }, body, timeoutMs: BYTES_TIMEOUT_MS };
+    const others = fields.filter(([name]) => name !== 'bytes');
+    return { method, path: withQuery(path, others), headers, body, timeoutMs: BYTES_TIMEOUT_MS };
   }
-  const headers = {
-    'content-type': 'application/json',
-    ...(endpoint.kind === 'command' ? { 'idempotency-key': idempotencyKey() } : null),
-  };
   return { method, path, headers, body: JSON.stringify(Object.fromEntries(fields)) };
 }
 

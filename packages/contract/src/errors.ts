@@ -40,6 +40,7 @@ export const errorStatus = {
   draft_limit_reached: 409,
   review_required: 409,
   price_changed: 409,
+  price_too_high: 422,
   payment_provider_unavailable: 503,
 
   not_allowed_now: 409,
@@ -63,6 +64,9 @@ export const errorStatus = {
   applicant_has_open_task: 409,
   nothing_owed: 409,
   run_already_paid: 409,
+  area_changed: 409,
+  area_name_taken: 409,
+  import_too_large: 413,
   calls_disabled: 403,
   call_limit_reached: 429,
 

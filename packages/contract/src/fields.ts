@@ -44,6 +44,9 @@ export const Country = z.string().regex(/^[A-Z]{2}$/);
 /** The number of an event within its channel. */
 export const Seq = z.int().min(0).max(2_000_000_000);
 
+/** An upload or a download, which travels as it is. */
+export const Bytes = z.custom<Uint8Array>();
+
 export const Nothing = z.object({});
 
 /** Where the next page of a list starts. */

@@ -14,7 +14,11 @@ function describeInput(endpoint: Endpoint): object {
   const { properties = {}, required = [] } = jsonSchema(endpoint.input, 'input');
   const inPath = pathFields(endpoint);
   const placeOf = (name: string): string =>
-    inPath.includes(name) ? 'path' : endpoint.method === 'GET' ? 'query' : 'body';
+    inPath.includes(name)
+      ? 'path'
+      : endpoint.method === 'GET' || (endpoint.upload && name !== 'bytes')
+        ? 'query'
+        : 'body';
   const fields = Object.entries(properties);
   const body = fields.filter(([name]) => placeOf(name) === 'body');
 

@@ -1,10 +1,12 @@
 import { DateTime, IANAZone } from 'luxon';
-import { type Hours, isWithinHours } from './hours';
+import { type Hours, isAlwaysOpen, isWithinHours } from './hours';
 import { addMs, DAY_MS, HOUR_MS, MINUTE_MS } from './time';
 
 export interface Opening {
   hours: Hours;
   timezone: string;
+  /** Local dates, as 2027-01-26, on which the area does not open. */
+  holidays: readonly string[];
 }
 
 const MIN_LEAD_MS = HOUR_MS;
@@ -62,8 +64,33 @@ export function parseInstant(text: string, timezone: string): Date | null {
   return parsed.isValid ? parsed.toJSDate() : null;
 }
 
-export function isOpenAt({ hours, timezone }: Opening, instant: Date): boolean {
-  return isWithinHours(hours, minuteOfDay(instant, timezone));
+/** The minute at which a working day begins: at opening time, or at midnight where it never closes. */
+function firstMinute(hours: Hours): number {
+  return isAlwaysOpen(hours) ? 0 : hours.openMinute;
+}
+
+/**
+ * A holiday cancels the working day that would begin on its date. With hours that cross midnight, the night before
+ * runs to its usual end, and the holiday's own night stays closed after midnight too.
+ */
+export function isOpenAt({ hours, timezone, holidays }: Opening, instant: Date): boolean {
+  if (!isWithinHours(hours, minuteOfDay(instant, timezone))) return false;
+  const workingDay = addMs(instant, (offsetMinutes(instant, timezone) - firstMinute(hours)) * MINUTE_MS);
+  return !holidays.includes(workingDay.toISOString().slice(0, 10));
+}
+
+/** When a closed area opens again. Null while it is open. */
+export function nextOpening(opening: Opening, now: Date): Date | null {
+  if (isOpenAt(opening, now)) return null;
+  const today = DateTime.fromJSDate(now, { zone: opening.timezone });
+  const first = firstMinute(opening.hours);
+  const time = { hour: Math.floor(first / 60), minute: first % 60, second: 0, millisecond: 0 };
+  // Today's opening may be past, and a change of the clocks may skip another.
+  for (let days = 0; days <= opening.holidays.length + 2; days++) {
+    const start = today.plus({ days }).set(time).toJSDate();
+    if (start > now && isOpenAt(opening, start)) return start;
+  }
+  return null;
 }
 
 export type TimingProblem = 'closed_now' | 'slot_too_soon' | 'slot_too_far' | 'slot_outside_hours';

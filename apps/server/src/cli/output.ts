@@ -9,9 +9,14 @@ export function printResult(value: unknown, text: string): void {
   process.stdout.write(`${wantsJson ? JSON.stringify(value) : text}\n`);
 }
 
+function describeRefusal(refusal: Refusal): string {
+  const { option } = refusal.details;
+  return option ? `${describeError(refusal)} The option for this is --${option}.` : describeError(refusal);
+}
+
 export function printFailure(error: unknown): void {
   const code = isRefusal(error) ? String(error.details.fault ?? error.code) : 'internal';
-  const message = isRefusal(error) ? describeError(error) : String((error as Error).stack ?? error);
+  const message = isRefusal(error) ? describeRefusal(error) : String((error as Error).stack ?? error);
   if (wantsJson) printResult({ code, message }, message);
   else process.stderr.write(`${message}\n`);
   process.exitCode = 1;

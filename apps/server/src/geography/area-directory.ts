@@ -13,7 +13,10 @@ export interface Area extends CompiledBoundary {
   country: string | null;
   currency: string;
   hours: Hours;
+  holidays: string[];
   rates: Rates;
+  areRatesConfirmed: boolean;
+  isPaused: boolean;
   isTakingBookings: boolean;
   exclusionKeywords: string[];
   sizeKm2: number;
@@ -51,7 +54,10 @@ export function areaDirectory({ needsConfirmedRates }: Options): AreaDirectory {
       country: getCountryForTimezone(row.timezone)?.id ?? null,
       currency: row.currency,
       hours: { openMinute: row.open_minute, closeMinute: row.close_minute },
+      holidays: row.holidays,
       rates: row.rates,
+      areRatesConfirmed: row.rates_confirmed,
+      isPaused: row.is_paused,
       isTakingBookings: !row.is_paused && (row.rates_confirmed || !needsConfirmedRates),
       exclusionKeywords: row.exclusion_keywords,
       sizeKm2: row.size_km2,

@@ -1,3 +1,4 @@
+import { AmountMinor, Refusal } from '@errand/contract';
 import { addMs, priceErrand, QUOTE_VALID_MS } from '@errand/domain';
 import type { Work } from '../events/work';
 import type { Area } from '../geography/area-directory';
@@ -9,6 +10,7 @@ type Quoted = Pick<TaskRecord, 'id' | 'distance_km' | 'estimated_minutes'>;
 /** Freezes the area's rates on a new quote. An order opened for the one before no longer pays for anything. */
 export async function writeQuote({ tx, now, random }: Work, task: Quoted, area: Area): Promise<void> {
   const price = priceErrand(area.rates, task.distance_km, task.estimated_minutes);
+  if (!AmountMinor.safeParse(price.total).success) throw new Refusal('price_too_high');
   const quote = {
     id: random.id(),
     rates: JSON.stringify(area.rates),

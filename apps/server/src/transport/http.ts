@@ -20,7 +20,9 @@ function addRoute(app: FastifyInstance, services: Services, gate: Gate, { name, 
     async handler(request, reply) {
       reply.header('cache-control', 'no-store').header(SERVER_TIME_HEADER, services.clock.now().getTime());
       const actor = await gate(request, endpoint.access);
-      const body = endpoint.upload ? { bytes: request.body ?? new Uint8Array() } : request.body;
+      const body = endpoint.upload
+        ? { ...(request.query as object), bytes: request.body ?? new Uint8Array() }
+        : request.body;
       const fields = endpoint.method === 'GET' ? request.query : body;
       const input = parseInput(endpoint.input, {
         ...(typeof fields === 'object' ? fields : null),
@@ -52,6 +54,8 @@ export function createHttpServer(services: Services, gate: Gate, routes: Route[]
   const app = Fastify({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // Draining answers with a problem of our own.
+    return503OnClosing: false,
     trustProxy: (_address, hop) => hop < services.settings.proxyHops,
   });
   app.setErrorHandler((error, _request, reply) => sendProblem(reply, toRefusal(error, services.log)));

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import {
   type EndpointKind,
   type EndpointName,
@@ -60,6 +61,12 @@ interface Command<Name extends EndpointName, Outcome> {
   reply(services: Services, call: Call<Name>, outcome: Outcome): Promise<OutputOf<Name>>;
 }
 
+/** An upload stands in by its digest, since as JSON it would be many times its own size. */
+function describeInput(input: unknown): string {
+  const { bytes, ...fields } = input as { bytes?: Uint8Array };
+  return JSON.stringify({ ...fields, bytes: bytes && createHash('sha256').update(bytes).digest('hex') });
+}
+
 export function command<Name extends NameOf<'command'>, Outcome>(name: Name, steps: Command<Name, Outcome>): Route {
   return {
     name,
@@ -70,7 +77,7 @@ export function command<Name extends NameOf<'command'>, Outcome>(name: Name, ste
       const attempt = {
         scope: actor?.userId ?? '',
         key,
-        requestHash: keyedHash(services, name, JSON.stringify(input)),
+        requestHash: keyedHash(services, name, describeInput(input)),
       };
       const outcome = await runOnce(services, attempt, async (work) => {
         const result = await steps.run(work, call);
@@ -79,6 +86,19 @@ export function command<Name extends NameOf<'command'>, Outcome>(name: Name, ste
       });
       return steps.reply(services, call, outcome);
     },
+  };
+}
+
+/** A command with slow work to do first, such as reading a file, for which no transaction should be held open. */
+export function preparedCommand<Name extends NameOf<'command'>, Prepared, Outcome>(
+  name: Name,
+  prepare: (services: Services, call: Call<Name>) => Promise<Prepared>,
+  stepsFor: (prepared: Prepared) => Command<Name, Outcome>,
+): Route {
+  return {
+    name,
+    handle: async (services, call) =>
+      command(name, stepsFor(await prepare(services, typed<Name>(call)))).handle(services, call),
   };
 }
 

@@ -158,7 +158,10 @@ describe('a refused area changes nothing', () => {
   ])('%s', async (_, geojson, options, fault, cause) => {
     await town.area();
     const before = await storedArea();
-    expect(await refusalOf(town.area(geojson, options))).toEqual({ fault, reason: expect.stringContaining(cause) });
+    expect(await refusalOf(town.area(geojson, options))).toMatchObject({
+      fault,
+      reason: expect.stringContaining(cause),
+    });
     expect(await storedArea()).toEqual(before);
   });
 });

@@ -4,15 +4,9 @@ import { importArea } from '../../src/features/areas/import-area';
 import { importPlaces } from '../../src/features/areas/import-places';
 import { searchPlaces } from '../../src/geography/gazetteer';
 import { openTestDatabase } from '../support/database';
+import { box, polygon } from '../support/shapes';
 
-export const box = (west, south, east, north) => [
-  [west, south],
-  [east, south],
-  [east, north],
-  [west, north],
-  [west, south],
-];
-export const polygon = (...coordinates) => ({ type: 'Polygon', coordinates });
+export { box, polygon };
 export const feature = (geometry, properties = {}) => ({ type: 'Feature', properties, geometry });
 export const collection = (...features) => ({ type: 'FeatureCollection', features });
 

@@ -3,6 +3,7 @@ import { assembleServices, startServer } from '../../src/cli/start-server';
 import { DEMO_ACCOUNTS, seedDemoAccounts } from '../../src/demo/accounts';
 import { transact } from '../../src/events/work';
 import { ensurePartner, ensureUser } from '../../src/features/accounts/users';
+import { importArea } from '../../src/features/areas/import-area';
 import { auditLedger } from '../../src/ledger/audit';
 import { secureRandom } from '../../src/providers/random';
 import { createLog } from '../../src/runtime/log';
@@ -105,6 +106,12 @@ export async function startWorld({ isRealTime = false, settings = {}, ...parts }
 
     addDemoAccounts: () => seedDemoAccounts(services),
 
+    /** One more area, until the next reset. */
+    addArea(name: string, shape, options = {}) {
+      const file = { name: 'area.geojson', bytes: Buffer.from(JSON.stringify(shape)) };
+      return importArea(db, file, { name, timezone: 'Asia/Kolkata', currency: 'INR', ...options });
+    },
+
     /** Changes the demo area's columns, such as `open_minute`, until the next reset. */
     editArea: (columns) =>
       db
@@ -119,6 +126,26 @@ export async function startWorld({ isRealTime = false, settings = {}, ...parts }
       await whileDown();
       services = assemble();
       server = await startServer(services, { host: '127.0.0.1', port });
+    },
+
+    /** A task's money: our ledger's entries in order, and each of the provider's orders as taken and given back. */
+    async books(taskId: string) {
+      const entries = await db
+        .selectFrom('ledger_entries')
+        .selectAll()
+        .where('task_id', '=', taskId)
+        .orderBy('id')
+        .execute();
+      const orders = await db
+        .selectFrom('local_orders')
+        .selectAll()
+        .where('receipt', '=', taskId)
+        .orderBy('amount_minor', 'desc')
+        .execute();
+      return {
+        ledger: entries.map((entry) => `${entry.reason} ${entry.amount_minor}`),
+        provider: orders.map((order) => `${order.outcome} ${order.amount_minor}, refunded ${order.refunded_minor}`),
+      };
     },
 
     /** The ledger's faults. Empty when it is sound. */
@@ -136,8 +163,17 @@ export async function startWorld({ isRealTime = false, settings = {}, ...parts }
         for (const { name } of tables) await tx.deleteFrom(name).execute();
         await tx.deleteFrom('areas').where('id', '<>', seededAreas[0].id).execute();
       });
-      const { open_minute, close_minute, rates, rates_confirmed, is_paused } = seededAreas[0];
-      await this.editArea({ open_minute, close_minute, rates: JSON.stringify(rates), rates_confirmed, is_paused });
+      const { open_minute, close_minute, rates, rates_confirmed, is_paused, holidays, exclusion_keywords } =
+        seededAreas[0];
+      await this.editArea({
+        open_minute,
+        close_minute,
+        rates: JSON.stringify(rates),
+        rates_confirmed,
+        is_paused,
+        holidays,
+        exclusion_keywords,
+      });
       clock.set(isRealTime ? new Date() : START);
     },
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { type Endpoint, SIGNED_IN } from '../endpoint';
-import { Currency, Id, Latitude, Longitude, numeric, Point, text } from '../fields';
+import { Currency, Id, Instant, Latitude, Longitude, numeric, Point, text } from '../fields';
 
 export const Place = z.object({ address: z.string(), placeId: z.string(), lat: Latitude, lng: Longitude });
 export type Place = z.infer<typeof Place>;
@@ -12,6 +12,8 @@ export const AreaView = z.object({
   currency: Currency,
   hours: z.object({ openMinute: z.int(), closeMinute: z.int() }),
   isOpenNow: z.boolean(),
+  /** When it next opens, holidays counted. Null while it is open. */
+  opensAt: Instant.nullable(),
   isTakingBookings: z.boolean(),
   /** Whether the point given with the request lies inside. Null when none was given. */
   holdsPoint: z.boolean().nullable(),

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { accountEndpoints } from './accounts';
+import { areaAdminEndpoints } from './area-admin';
 import { areaEndpoints } from './areas';
 import { bookingEndpoints } from './booking';
 import { callEndpoints } from './calls';
@@ -19,6 +20,7 @@ import { reviewEndpoints } from './review';
 import { supportEndpoints } from './support';
 
 export * from './accounts';
+export * from './area-admin';
 export * from './areas';
 export * from './booking';
 export * from './calls';
@@ -41,6 +43,7 @@ export const endpoints = {
   ...platformEndpoints,
   ...accountEndpoints,
   ...areaEndpoints,
+  ...areaAdminEndpoints,
   ...bookingEndpoints,
   ...paymentEndpoints,
   ...dispatchEndpoints,

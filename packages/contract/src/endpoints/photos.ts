@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { type Endpoint, SIGNED_IN } from '../endpoint';
 import { Refusal } from '../errors';
-import { Id } from '../fields';
+import { Bytes, Id } from '../fields';
 
 export const photoLimits = { megabytes: 20, megapixels: 65, uploadsPerDay: 200, unattachedDays: 7 } as const;
 export const MAX_PHOTO_BYTES = photoLimits.megabytes * 1024 * 1024;
@@ -12,8 +12,6 @@ export type PhotoSize = keyof typeof photoSidePx;
 
 export const Photo = z.object({ id: Id, width: z.int(), height: z.int() });
 export type Photo = z.infer<typeof Photo>;
-
-const Bytes = z.custom<Uint8Array>();
 
 export function photoTooLarge(): Refusal {
   return new Refusal('photo_too_large', { megabytes: photoLimits.megabytes });

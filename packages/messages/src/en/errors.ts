@@ -38,6 +38,7 @@ export const errors = {
   photo_missing: 'One of the photos didn’t upload. Remove it or add it again.',
   draft_limit_reached: 'You have {{max}} unpaid tasks. Book or discard one in My tasks first.',
   review_required: 'Our team needs to check this request before you pay.',
+  price_too_high: 'This route is too long for one task. Split it into shorter ones.',
   price_changed: 'The price is now {{amount}}. Please check it before you pay.',
   payment_provider_unavailable: 'The payment service isn’t answering. Please try again.',
 
@@ -70,6 +71,10 @@ export const errors = {
   application_changed: 'This has changed since you opened it. Please read it again.',
   applicant_has_open_task: 'This applicant has a task or a payment open as a customer. Approve them once it has ended.',
   nothing_owed: 'Nobody is owed anything in that currency right now.',
+  area_changed: 'Someone else has just changed this area, so nothing was saved. Check it and save again.',
+  area_name_taken: 'There is already an area called {{area}}. Choose another name, or open that area to change it.',
+  import_too_large:
+    'That file is too large. An upload can be up to {{megabytes}} MB: split it, or use the command line.',
   run_already_paid: 'This run has already been marked as paid.',
 
   command_refused: '{{reason}}',

@@ -1,9 +1,10 @@
 import type { AreaView } from '@errand/contract';
-import { isAlwaysOpen } from '@errand/domain';
-import { formatTimeOfDay, t } from '@errand/messages';
+import { isAlwaysOpen, MINUTE_MS } from '@errand/domain';
+import { formatTimeOfDay, formatWhen, t } from '@errand/messages';
 import { type ReactNode, useState } from 'react';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { useAreas } from '@/data/areas';
+import { useNow } from '@/data/useNow';
 import { Column, Dialog, IconButton, ListRow, Notice, SkeletonRows } from '@/ui';
 import { useWhereabouts } from './useWhereabouts';
 
@@ -13,13 +14,14 @@ function describeHours({ hours }: AreaView): string {
 }
 
 function AvailabilityNotice({ areas, only }: { areas: AreaView[]; only: AreaView | undefined }): ReactNode {
+  const nowMs = useNow(MINUTE_MS);
   const working = areas.filter((area) => area.isTakingBookings);
   if (working.length === 0) {
     return <Notice tone="warning" title={t('home.area.pausedTitle')} message={t('home.area.paused')} />;
   }
   if (working.some((area) => area.isOpenNow)) return null;
-  const message = only
-    ? t('home.area.closedUntil', { open: formatTimeOfDay(only.hours.openMinute) })
+  const message = only?.opensAt
+    ? t('home.area.closedUntil', { when: formatWhen(only.opensAt, nowMs) })
     : t('home.area.closed');
   return <Notice tone="warning" icon="clock" title={t('home.area.closedTitle')} message={message} />;
 }

@@ -1,7 +1,8 @@
 import { type Hours, isAlwaysOpen } from '@errand/domain';
 import { formatTimeOfDay } from '@errand/messages';
 import type { Command } from 'commander';
-import type { AreaImportOptions, AreaReport } from '../../features/areas/import-area';
+import type { AreaImportOptions } from '../../features/areas/import-area';
+import type { AreaReport } from '../../features/areas/store-area';
 import { withDatabase } from '../database';
 import { readInputFile } from '../input-file';
 import { printResult } from '../output';
@@ -37,7 +38,9 @@ function describeArea(area: AreaReport): string {
     ...area.warnings.map((warning) => `Warning: ${warning}`),
     ...(area.ratesConfirmed
       ? []
-      : ['Outside the demo it takes no bookings yet: try its rates with "quote", then import with --confirm-rates.']),
+      : [
+          'Outside the demo it takes no bookings yet: confirm its rates in the console, or import with --confirm-rates.',
+        ]),
   ].join('\n');
 }
 

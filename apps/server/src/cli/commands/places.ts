@@ -1,6 +1,6 @@
 import type { Place } from '@errand/contract';
 import type { Command } from 'commander';
-import { importPlaces, type PlacesReport } from '../../features/areas/import-places';
+import { importPlaces, type PlacesReport, splitColumnNames } from '../../features/areas/import-places';
 import { SEARCH_RESULTS, searchPlaces } from '../../geography/gazetteer';
 import { withDatabase } from '../database';
 import { readInputFile } from '../input-file';
@@ -18,7 +18,7 @@ export function addPlacesCommand(program: Command): void {
     .command('import')
     .description('add places to the areas that they lie in')
     .argument('<file>', 'CSV, GeoJSON points, or JSON records with address, placeId, lat and lng')
-    .option('--columns <names>', 'name the columns of a file with no header, such as id,name,lat,lon', splitNames)
+    .option('--columns <names>', 'name the columns of a file with no header, such as id,name,lat,lon', splitColumnNames)
     .option('--address <template>', 'build the address from columns, such as "{number} {street}, {town}"')
     .action(async (path: string, options: { columns?: string[]; address?: string }) => {
       const file = await readInputFile(path);
@@ -35,10 +35,6 @@ export function addPlacesCommand(program: Command): void {
       const found = await withDatabase((db) => searchPlaces(db, words.join(' '), { limit: SEARCH_RESULTS }));
       printResult(found, found.map(describePlace).join('\n') || 'Address not found');
     });
-}
-
-function splitNames(names: string): string[] {
-  return names.split(',').map((name) => name.trim());
 }
 
 function count(amount: number): string {

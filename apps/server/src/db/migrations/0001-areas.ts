@@ -8,6 +8,7 @@ create table areas (
   currency text not null,
   open_minute integer not null default 0,
   close_minute integer not null default 0,
+  holidays text[] not null default '{}',
   rates jsonb not null,
   rates_confirmed boolean not null default false,
   is_paused boolean not null default false,

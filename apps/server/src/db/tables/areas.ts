@@ -17,6 +17,8 @@ export interface AreaTables {
     currency: string;
     open_minute: Generated<number>;
     close_minute: Generated<number>;
+    /** Local dates, as 2027-01-26. */
+    holidays: Generated<string[]>;
     rates: JSONColumnType<Rates>;
     rates_confirmed: Generated<boolean>;
     is_paused: Generated<boolean>;

@@ -1,18 +1,33 @@
 import type { LatLng } from '@errand/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
-import { compileBoundary } from '../../geography/boundary';
+import { type Boundary, compileBoundary } from '../../geography/boundary';
 
 /** The smallest area that holds a point. */
 export type AreaLocator = (point: LatLng) => { id: string; name: string } | undefined;
 
-export async function loadAreaLocator(db: Db): Promise<AreaLocator> {
-  const rows = await db
+export interface AreaBoundary {
+  id: string;
+  name: string;
+  revision: number;
+  boundary: Boundary;
+}
+
+/** The smallest first. */
+export function loadBoundaries(db: Db): Promise<AreaBoundary[]> {
+  return db
     .selectFrom('areas')
-    .select(['id', 'name', 'boundary'])
+    .select(['id', 'name', 'revision', 'boundary'])
     .orderBy('size_km2')
     .orderBy('id')
     .execute();
+}
+
+export async function loadAreaLocator(db: Db): Promise<AreaLocator> {
+  return locatorOf(await loadBoundaries(db));
+}
+
+export function locatorOf(rows: AreaBoundary[]): AreaLocator {
   const areas = rows.map(({ id, name, boundary }) => ({ id, name, boundary: compileBoundary(boundary) }));
   return (point) => areas.find(({ boundary }) => boundary.contains(point));
 }

@@ -1,11 +1,12 @@
 import { basename } from 'node:path';
 import type { Db } from '../../db/database';
-import { changeGeography, loadAreaLocator } from './area-locator';
+import { type AreaBoundary, changeGeography, loadBoundaries, locatorOf } from './area-locator';
 import type { ImportFile } from './import-file';
 import { mapColumns } from './place-columns';
+import type { PlaceSource } from './place-identity';
 import { readPlaces } from './read-places';
 import { checkSorted, type RejectedRow, sortPlaces, type UsablePlace } from './sort-places';
-import { type PlaceChanges, type ReportProgress, storePlaces } from './store-places';
+import { type PlaceChanges, type ReportProgress, refilePlaces, storePlaces } from './store-places';
 
 export interface PlacesImportOptions {
   /** Names for a CSV file's columns, in order. */
@@ -26,36 +27,32 @@ export interface PlacesPreview {
 
 export type PlacesReport = PlacesPreview & PlaceChanges;
 
-const SAMPLE_SIZE = 20;
+/** A file that has been read and sorted, but not stored. */
+export interface ExaminedPlaces {
+  preview: PlacesPreview;
+  usable: UsablePlace[];
+  columns: string[];
+  source: PlaceSource;
+  /** Tells whether any area has changed since. */
+  areaRevisions: string;
+}
+
+export const SAMPLE_SIZE = 20;
+
+export function splitColumnNames(names: string): string[] {
+  return names.split(',').map((name) => name.trim());
+}
 
 /** Imports a file of places in one transaction, or throws a `Refusal` and changes nothing. */
-export function importPlaces(db: Db, file: ImportFile, options: PlacesImportOptions = {}): Promise<PlacesReport> {
-  return changeGeography(db, async (tx) => {
-    const { preview, usable, hasPlaceIds } = await examine(tx, file, options);
-    const source = { name: basename(file.name), hasPlaceIds, approximate: options.approximate ?? false };
-    return { ...preview, ...(await storePlaces(tx, usable, source, options.onProgress)) };
-  });
+export async function importPlaces(db: Db, file: ImportFile, options: PlacesImportOptions = {}): Promise<PlacesReport> {
+  return storeExaminedPlaces(db, examinePlaces(file, options, await loadBoundaries(db)), options.onProgress);
 }
 
-/** What `importPlaces` would report or refuse, without writing. `sample` shows how the addresses come out. */
-export async function previewPlaces(
-  db: Db,
-  file: ImportFile,
-  options: PlacesImportOptions = {},
-): Promise<PlacesPreview & { sample: UsablePlace[] }> {
-  const { preview, usable } = await examine(db, file, options);
-  return { ...preview, sample: usable.slice(0, SAMPLE_SIZE) };
-}
-
-async function examine(
-  db: Db,
-  file: ImportFile,
-  options: PlacesImportOptions,
-): Promise<{ preview: PlacesPreview; usable: UsablePlace[]; hasPlaceIds: boolean }> {
+/** What `importPlaces` would report or refuse, without a database. */
+export function examinePlaces(file: ImportFile, options: PlacesImportOptions, areas: AreaBoundary[]): ExaminedPlaces {
   const table = readPlaces(file, options.columns);
-  const areaAt = await loadAreaLocator(db);
   const columns = mapColumns(table.columns, options.address);
-  const sorted = sortPlaces(table.rows, columns, areaAt);
+  const sorted = sortPlaces(table.rows, columns, locatorOf(areas));
   checkSorted(file.name, sorted, columns);
 
   const { usable, outside, rejected } = sorted;
@@ -66,6 +63,25 @@ async function examine(
       rejected: rejected.map(({ row, reason }) => ({ row, reason })),
     },
     usable,
-    hasPlaceIds: columns.hasPlaceIds,
+    columns: table.columns,
+    source: { name: basename(file.name), hasPlaceIds: columns.hasPlaceIds, approximate: options.approximate ?? false },
+    areaRevisions: revisionsOf(areas),
   };
+}
+
+export function storeExaminedPlaces(
+  db: Db,
+  places: ExaminedPlaces,
+  onProgress?: ReportProgress,
+): Promise<PlacesReport> {
+  return changeGeography(db, async (tx) => {
+    const changes = await storePlaces(tx, places.usable, places.source, onProgress);
+    const areas = await loadBoundaries(tx);
+    if (revisionsOf(areas) !== places.areaRevisions) await refilePlaces(tx, locatorOf(areas));
+    return { ...places.preview, ...changes };
+  });
+}
+
+function revisionsOf(areas: AreaBoundary[]): string {
+  return areas.map(({ id, revision }) => `${id}:${revision}`).join();
 }

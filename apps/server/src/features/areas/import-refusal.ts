@@ -11,9 +11,14 @@ export type ImportFault =
   | 'swapped_coordinates'
   | 'no_usable_places';
 
-/** @param reason What is wrong and how to put it right, for the operator to read. */
-export function importRefusal(fault: ImportFault, reason: string): Refusal {
-  return new Refusal('command_refused', { fault, reason });
+export type ImportOption = 'columns' | 'address' | 'where';
+
+/**
+ * @param reason What is wrong and how to put it right, for the operator to read in a terminal or in the console.
+ * @param option The one that puts it right. The command line names its flag, and the console marks its field.
+ */
+export function importRefusal(fault: ImportFault, reason: string, option?: ImportOption): Refusal {
+  return new Refusal('command_refused', { fault, reason, ...(option && { option }) });
 }
 
 export function unreadable(reason: string): Refusal {

@@ -79,7 +79,11 @@ function templateAddress(names: string[], template: string): Reader {
   const pieces = template.split(/\{([^{}]*)\}/).map((piece, i) => (i % 2 === 0 ? piece : columnNamed(names, piece)));
   const columns = pieces.filter((piece) => typeof piece === 'number');
   if (columns.length === 0) {
-    throw importRefusal('invalid_option', `--address names no column. Put each in braces, such as "{name}, {town}".`);
+    throw importRefusal(
+      'invalid_option',
+      `The address template names no column. Put each in braces, such as "{name}, {town}".`,
+      'address',
+    );
   }
   return (cells) => {
     if (columns.every((column) => !tidy(cells[column]))) return '';
@@ -97,7 +101,11 @@ function templateAddress(names: string[], template: string): Reader {
 function columnNamed(names: string[], name: string): number {
   const column = names.includes(name) ? names.indexOf(name) : names.map(columnKey).indexOf(columnKey(name));
   if (column >= 0) return column;
-  throw importRefusal('missing_columns', `--address names {${name}}, but the columns are: ${listSome(names, 30)}.`);
+  throw importRefusal(
+    'missing_columns',
+    `The address template names {${name}}, but the columns are: ${listSome(names, 30)}.`,
+    'address',
+  );
 }
 
 /** Joiners stay inside a word, where they change how Indic scripts are drawn. */

@@ -89,18 +89,22 @@ function layoutOfHeader(name: string, text: string): Layout {
   if (!row) {
     throw unreadable(`${name} lacks a latitude or a longitude column, or is not CSV, GeoJSON or JSON records.`);
   }
-  const example = '--columns id,name,lat,lon';
   throw importRefusal(
     'missing_columns',
     `${name} has no header row that names a latitude and a longitude column. Name its ${row.length} columns ` +
-      `in order with --columns, such as ${example}. A row reads: ${listSome(row)}.`,
+      `in order, such as id,name,lat,lon. A row reads: ${listSome(row)}.`,
+    'columns',
   );
 }
 
 /** Takes the delimiter that puts numbers where the coordinates should be, and skips title and header rows. */
 function layoutOfGiven(name: string, text: string, columns: string[]): Layout {
   if (!hasCoordinates(columns)) {
-    throw importRefusal('missing_columns', `--columns must include lat and lon. It names: ${listSome(columns, 30)}.`);
+    throw importRefusal(
+      'missing_columns',
+      `The column names must include lat and lon. They are: ${listSome(columns, 30)}.`,
+      'columns',
+    );
   }
   const { latColumn, lngColumn } = coordinateColumns(columns);
   const isData = (cells: string[]): boolean => [latColumn, lngColumn].every((i) => isDecimal(cells[i] ?? ''));

@@ -23,7 +23,8 @@ export function readPlaces(file: ImportFile, columns?: string[]): PlaceTable {
   }
   if (!holdsJson && !isNamedAsJson(file.name)) return readCsv(file.name, text, columns);
 
-  if (columns) throw importRefusal('invalid_option', `--columns is for CSV files, and ${file.name} is JSON.`);
+  if (columns)
+    throw importRefusal('invalid_option', `Column names are for CSV files, and ${file.name} is JSON.`, 'columns');
   const json = parseJson(file.name, text, 'GeoJSON or JSON records');
   const features = featuresOf(json);
   return features ? tableOfFeatures(file.name, features) : tableOfRecords(file.name, recordsOf(file.name, json));
@@ -32,7 +33,7 @@ export function readPlaces(file: ImportFile, columns?: string[]): PlaceTable {
 function tableOfFeatures(name: string, features: Feature[]): PlaceTable {
   const types = features.flatMap(({ geometries }) => geometries.map(({ type }) => type));
   if (types.length > 0 && !types.some((type) => type.endsWith('Point'))) {
-    throw unreadable(`${name} has no points, only ${listSome(types)} geometry. A boundary goes to "area import".`);
+    throw unreadable(`${name} has no points, only ${listSome(types)} geometry. Import a boundary as an area.`);
   }
   const records = features.map(({ id, properties }) => ({ id, ...properties }));
   const { columns, cellsOf } = tabulate(name, records);

@@ -8,12 +8,26 @@ import { type ImportFile, parseJson, readText } from './import-file';
 import { importRefusal, listSome, unreadable } from './import-refusal';
 
 const MAX_VERTICES = 1_000_000;
+const MAX_PROPERTIES_OFFERED = 30;
+const MAX_VALUES_OFFERED = 2000;
+const MAX_OFFERED_LENGTH = 100;
 const POLYGON_TYPES = ['Polygon', 'MultiPolygon'];
 
 const MultiPolygonCoordinates = z.array(z.array(z.array(z.array(z.number()).min(2))));
 
+export interface FeatureProperty {
+  key: string;
+  values: string[];
+}
+
+interface Polygons {
+  polygons: Rings[];
+  featuresSkipped: number;
+  properties: FeatureProperty[];
+}
+
 /** The polygons of a GeoJSON file, or of those features whose property matches `where` (KEY=VALUE). */
-export function readPolygons(file: ImportFile, where?: string): { polygons: Rings[]; featuresSkipped: number } {
+export function readPolygons(file: ImportFile, where?: string): Polygons {
   const features = featuresOf(parseJson(file.name, readText(file, 'GeoJSON'), 'GeoJSON'));
   if (!features) throw unreadable(`${file.name} is JSON but not GeoJSON: it holds no feature or geometry.`);
 
@@ -46,20 +60,41 @@ export function readPolygons(file: ImportFile, where?: string): { polygons: Ring
     throw unreadable(`The edges of ${file.name} cross each other everywhere. A ring must list its points in order.`);
   }
   const skipped = chosen.filter((feature) => !feature.geometries.some(({ type }) => POLYGON_TYPES.includes(type)));
-  return { polygons: parsed.data, featuresSkipped: skipped.length };
+  return { polygons: parsed.data, featuresSkipped: skipped.length, properties: tellingProperties(features) };
+}
+
+function keysOf(features: Feature[]): string[] {
+  return [...new Set(features.flatMap(({ properties }) => Object.keys(properties)))];
+}
+
+/** Those by which some features could be chosen over others. */
+function tellingProperties(features: Feature[]): FeatureProperty[] {
+  const isOffered = (text: string): boolean => text.trim() !== '' && text.length <= MAX_OFFERED_LENGTH;
+  return keysOf(features)
+    .filter(isOffered)
+    .slice(0, MAX_PROPERTIES_OFFERED)
+    .map((key) => {
+      const values = new Set(features.map(({ properties }) => textOf(properties[key])).filter(isOffered));
+      return { key, values: [...values].sort().slice(0, MAX_VALUES_OFFERED) };
+    })
+    .filter(({ values }) => values.length > 1);
 }
 
 function choose(features: Feature[], where: string): Feature[] {
   const [, key, value] = /^([^=]+)=(.*)$/s.exec(where) ?? [];
   if (key === undefined || value === undefined) {
-    throw importRefusal('invalid_option', `--where takes KEY=VALUE, such as name=Belfort, not "${where}".`);
+    throw importRefusal(
+      'invalid_option',
+      `Choose features as KEY=VALUE, such as name=Belfort, not "${where}".`,
+      'where',
+    );
   }
 
-  const keys = [...new Set(features.flatMap(({ properties }) => Object.keys(properties)))];
+  const keys = keysOf(features);
   const property = keys.find((name) => name === key) ?? keys.find((name) => comparable(name) === comparable(key));
   if (property === undefined) {
     const known = keys.length > 0 ? `The properties are: ${listSome(keys, 30)}.` : 'The file has no properties.';
-    throw importRefusal('no_matching_feature', `--where matches nothing: no feature has a property "${key}". ${known}`);
+    throw importRefusal('no_matching_feature', `No feature has a property "${key}". ${known}`, 'where');
   }
 
   const valueIn = ({ properties }: Feature): string => textOf(properties[property]);
@@ -71,7 +106,8 @@ function choose(features: Feature[], where: string): Feature[] {
   const alikeFirst = values.toSorted((a, b) => isAlike(b) - isAlike(a));
   throw importRefusal(
     'no_matching_feature',
-    `--where matches nothing: no feature has ${property}=${value}. Its values are: ${listSome(alikeFirst)}.`,
+    `No feature has ${property}=${value}. Its values are: ${listSome(alikeFirst)}.`,
+    'where',
   );
 }
 

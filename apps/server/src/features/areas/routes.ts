@@ -1,28 +1,24 @@
 import type { LatLng } from '@errand/domain';
-import { isOpenAt } from '@errand/domain/schedule';
 import { nearestPlace, SEARCH_RESULTS, searchPlaces } from '../../geography/gazetteer';
 import { type Route, route } from '../../transport/route';
+import { viewArea } from './area-view';
+import { areaSettingsRoutes } from './settings-routes';
+import { areaUploadRoutes } from './upload-routes';
 
 function pointOf({ lat, lng }: Partial<LatLng>): LatLng | undefined {
   return lat === undefined || lng === undefined ? undefined : { lat, lng };
 }
 
 export const areaRoutes: Route[] = [
+  ...areaSettingsRoutes,
+  ...areaUploadRoutes,
+
   route('listAreas', async ({ db, areas, clock }, { input }) => {
     const point = pointOf(input);
     return {
       areas: (await areas.list(db)).map((area) => ({
-        id: area.id,
-        name: area.name,
-        timezone: area.timezone,
-        currency: area.currency,
-        hours: area.hours,
-        isOpenNow: isOpenAt(area, clock.now()),
-        isTakingBookings: area.isTakingBookings,
+        ...viewArea(area, clock.now()),
         holdsPoint: point ? area.contains(point) : null,
-        centre: area.centre,
-        outline: area.outline,
-        exclusionKeywords: area.exclusionKeywords,
       })),
     };
   }),

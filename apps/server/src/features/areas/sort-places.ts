@@ -82,8 +82,9 @@ export function checkSorted(name: string, { usable, outside, rejected }: SortedP
   if (outside.length === 0 && withCause('missing_columns').length > rejected.length / 2) {
     throw importRefusal(
       'missing_columns',
-      `No name or address was found in ${name}. Say which columns hold it, such as --address "{shop}, {street}". ` +
+      `No name or address was found in ${name}. Say which columns hold it, such as "{shop}, {street}". ` +
         `The columns are: ${listSome(columns.names, 30)}.`,
+      'address',
     );
   }
   const causes = [

@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../db/database';
 import type { Tables } from '../../db/schema';
@@ -25,7 +26,11 @@ export async function storePlaces(
   source: PlaceSource,
   onProgress?: ReportProgress,
 ): Promise<PlaceChanges> {
-  const toInsert = new Map(places.map((place) => [fingerprintOf(place), place]));
+  const toInsert = new Map<string, UsablePlace>();
+  for (const batch of batchesOf(places)) {
+    for (const place of batch) toInsert.set(fingerprintOf(place), place);
+    await letOthersRun();
+  }
   const isEarlierVersion = earlierVersionTest(places, source);
   let replaced = 0;
 
@@ -88,6 +93,8 @@ async function insertPlaces(
     await sql`insert into places select * from ${rowsOf('places', records)}`.execute(tx);
     stored += batch.length;
     onProgress?.(stored, places.length);
+    // The embedded database answers without ever giving the thread back.
+    await letOthersRun();
   }
   await addToVocabulary(tx, wordUses);
 
