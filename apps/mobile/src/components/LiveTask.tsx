@@ -32,6 +32,8 @@ interface Props {
 /** The task that the route names, kept live, with whole screens for while it loads and for when it cannot. */
 export function LiveTask({ children }: Props): ReactNode {
   const query = useTask(useLocalSearchParams<{ taskId: string }>().taskId);
+  // Partners reach only tasks that they have held.
+  const absence = useSession((session) => (session.account?.role === 'partner' ? 'taken' : 'missing'));
   if (query.data) return children(query.data, query);
   if (!query.error) return <TaskSkeleton />;
   return (
@@ -40,8 +42,8 @@ export function LiveTask({ children }: Props): ReactNode {
         <EmptyState
           icon="search"
           tint="neutral"
-          title={t('task.missingTitle')}
-          message={t('task.missing')}
+          title={t(`task.${absence}Title`)}
+          message={t(`task.${absence}`)}
           action={{ label: t('task.home'), onPress: returnHome }}
         />
       ) : (

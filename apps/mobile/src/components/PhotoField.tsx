@@ -26,26 +26,33 @@ interface Props {
   onChange: (photoIds: string[]) => void;
   /** True while a photo is on its way up, and so is not yet in `value`. */
   onBusyChange?: (isBusy: boolean) => void;
+  /** Makes it a field for one required picture, in these words. */
+  single?: { label: string; hint: string; error?: string };
 }
 
-/** A task's photos, with its own label. */
-export function PhotoField({ value, onChange, onBusyChange }: Props): ReactNode {
+/** A task's photos by default, with its own label. */
+export function PhotoField({ value, onChange, onBusyChange, single }: Props): ReactNode {
   // Uploads end long after the render that started them.
   const latest = useRef({ value, onChange });
   useEffect(() => {
     latest.current = { value, onChange };
   });
-  const picker = usePhotoPicker(value.length, async (photo) => {
-    const photoId = await uploadPhoto(photo);
-    latest.current.value = [...latest.current.value, photoId];
-    latest.current.onChange(latest.current.value);
-  });
+  const picker = usePhotoPicker(
+    value.length,
+    async (photo) => {
+      const photoId = await uploadPhoto(photo);
+      latest.current.value = [...latest.current.value, photoId];
+      latest.current.onChange(latest.current.value);
+    },
+    single ? 1 : MAX_PHOTOS,
+  );
   const reportBusy = useEffectEvent((isBusy: boolean) => onBusyChange?.(isBusy));
   useEffect(() => reportBusy(picker.isBusy), [picker.isBusy]);
 
   const hint = t(value.length < MAX_PHOTOS ? 'photos.hint' : 'photos.full', { max: MAX_PHOTOS });
+  const words = single ?? { label: t('photos.field'), optional: true, hint: picker.isBusy ? t('photos.adding') : hint };
   return (
-    <Field label={t('photos.field')} optional hint={picker.isBusy ? t('photos.adding') : hint}>
+    <Field {...words}>
       <PhotoStrip photoIds={value} onRemove={(photoId) => onChange(value.filter((id) => id !== photoId))}>
         {picker.busyTiles}
         {picker.hasRoom ? (

@@ -5,13 +5,17 @@ import { Card, Text } from '@/ui';
 
 /** Our team's own words on why a task did not go ahead. */
 export function StaffReason({ ending }: Pick<TaskView, 'ending'>): ReactNode {
-  if (ending?.cause !== 'staff' || !ending.reason) return null;
+  return ending?.cause === 'staff' ? <ReasonCard reason={ending.reason} /> : null;
+}
+
+export function ReasonCard({ reason }: { reason: string | null }): ReactNode {
+  if (!reason) return null;
   return (
     <Card gap="xs">
       <Text variant="secondary" color="muted">
         {t('tracking.reason')}
       </Text>
-      <Text>{ending.reason}</Text>
+      <Text>{reason}</Text>
     </Card>
   );
 }

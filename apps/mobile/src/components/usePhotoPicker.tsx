@@ -19,15 +19,19 @@ interface PhotoPicker {
 type Problem = ComponentProps<typeof Notice>;
 
 /** Picks photos up to the limit, and hands each to `take` once shrunk. One that fails does not stop the others. */
-export function usePhotoPicker(heldCount: number, take: (photo: LocalPhoto) => Promise<void> | void): PhotoPicker {
+export function usePhotoPicker(
+  heldCount: number,
+  take: (photo: LocalPhoto) => Promise<void> | void,
+  max: number = MAX_PHOTOS,
+): PhotoPicker {
   const [busyCount, setBusyCount] = useState(0);
   const [problem, setProblem] = useState<Problem | null>(null);
-  const room = MAX_PHOTOS - heldCount - busyCount;
+  const room = max - heldCount - busyCount;
 
   async function takeAll(picked: PickedPhoto[]): Promise<void> {
     const wanted = picked.slice(0, room);
     const unsent: PickedPhoto[] = [];
-    setProblem(picked.length > room ? { tone: 'warning', message: t('photos.tooMany', { max: MAX_PHOTOS }) } : null);
+    setProblem(picked.length > room ? { tone: 'warning', message: t('photos.tooMany', { max }) } : null);
     setBusyCount((count) => count + wanted.length);
     for (const photo of wanted) {
       try {

@@ -34,6 +34,15 @@ export function useEarnings(): UseInfiniteQueryResult<InfiniteData<OutputOf<'lis
   });
 }
 
+export function usePayouts(): UseInfiniteQueryResult<InfiniteData<OutputOf<'listOwnPayouts'>>> {
+  return useInfiniteQuery({
+    queryKey: [...earningsKey, 'payouts'],
+    queryFn: ({ pageParam }) => api.listOwnPayouts({ before: pageParam }),
+    initialPageParam: undefined as number | undefined,
+    getNextPageParam: (page) => page.next,
+  });
+}
+
 export function useOwnRating(): PartnerCard | null | undefined {
   return useQuery({ queryKey: [...earningsKey, 'rating'], queryFn: async () => (await api.getAccount()).partner }).data;
 }

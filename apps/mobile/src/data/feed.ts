@@ -19,7 +19,7 @@ export function useFeed(): UseInfiniteQueryResult<InfiniteData<FeedPage>> {
 
 const OWN_STEPS: Partial<Record<Role, FeedEvent['type'][]>> = {
   customer: ['booked', 'extra_paid', 'extra_declined', 'tip'],
-  partner: ['assigned', 'given_back', 'en_route', 'on_task', 'completed', 'extra_charge'],
+  partner: ['en_route', 'on_task', 'completed', 'extra_charge'],
 };
 
 export function isOwnAction(event: FeedEvent, role: Role): boolean {

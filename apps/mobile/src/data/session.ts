@@ -1,7 +1,8 @@
 import { Account } from '@errand/contract';
+import { t } from '@errand/messages';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { heldFiles, storage, tokenStore } from '@/device';
+import { heldFiles, storage, toast, tokenStore } from '@/device';
 import { api, client } from './client';
 import { stayConnected } from './connection';
 import { followFeed } from './feedEvents';
@@ -36,6 +37,8 @@ async function open({ token, account }: StoredSession): Promise<void> {
     followFeed(account.id),
     runOutbox(accountStorageKey(account.id, 'outbox')),
     stayConnected(),
+    // Approval makes a customer a partner, and the server says so by dropping the socket.
+    client.live.onStatus((status) => account.role === 'customer' && status !== 'stopped' && checkRole()),
   ];
   useSession.setState({ isStarting: false, account });
 }
@@ -48,9 +51,28 @@ export async function startSession(session: StoredSession): Promise<void> {
 /** After the server has replied with a newer state of the signed-in account. */
 export function updateAccount(account: Account): void {
   const { token } = client.session;
-  if (!token || useSession.getState().account?.id !== account.id) return;
+  const known = useSession.getState().account;
+  if (!token || known?.id !== account.id) return;
+  if (known.role !== account.role) return void reopen({ token, account });
   useSession.setState({ account });
   void tokenStore.write(JSON.stringify({ token, account }));
+}
+
+/** Nothing kept for one role is of use to another. */
+async function reopen(session: StoredSession): Promise<void> {
+  useSession.setState({ isStarting: true });
+  suspendSession();
+  await eraseStored(session.account.id);
+  await startSession(session);
+  toast(t('application.approvedTitle'));
+}
+
+/** Takes only a change of role from the reply, which may be older than a profile saved meanwhile. */
+export function checkRole(): void {
+  api.getAccount().then(
+    (account) => account.role !== useSession.getState().account?.role && updateAccount(account),
+    () => {},
+  );
 }
 
 async function readStoredSession(): Promise<StoredSession | null> {
@@ -85,8 +107,13 @@ export async function leaveSession(): Promise<void> {
 
 /** Erases the account from this device. Revoking its token on the server is the caller's business. */
 export async function endSession(): Promise<void> {
-  const prefix = accountStorageKey(useSession.getState().account?.id ?? '', '');
+  const accountId = useSession.getState().account?.id ?? '';
   await leaveSession();
+  await eraseStored(accountId);
+}
+
+async function eraseStored(accountId: string): Promise<void> {
+  const prefix = accountStorageKey(accountId, '');
   await storage.multiRemove((await storage.getAllKeys()).filter((key) => key.startsWith(prefix)));
   await heldFiles.removeStartingWith(prefix);
 }

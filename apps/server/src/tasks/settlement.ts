@@ -106,7 +106,7 @@ export async function completeAndPay(change: Change, shares?: Shares): Promise<v
   await move(change, 'complete');
   await shareOut(change, shares ?? { refundMinor: 0, payoutMinor: usualPayoutMinor(task) });
   tell(change, task.customer_id, { type: 'completed' });
-  tell(change, task.partner_id, { type: 'completed' });
+  tell(change, task.partner_id, { type: change.actor?.role === 'staff' ? 'completed_by_staff' : 'completed' });
   await logMilestone(change, 'task_completed');
 }
 

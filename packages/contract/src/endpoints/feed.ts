@@ -7,6 +7,8 @@ import { Offer } from './dispatch';
 /** These hold no names or free text: the app words them, in its own language. */
 export const FeedEvent = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['booked', 'assigned', 'given_back', 'en_route', 'on_task', 'completed']) }),
+  /** To the partner, in place of `completed`. */
+  z.object({ type: z.literal('completed_by_staff') }),
   z.object({ type: z.enum(['message', 'incoming_call', 'missed_call']) }),
   z.object({ type: z.literal('offer'), offer: Offer }),
   /** Takes an offer off the screen, and is not shown itself. */

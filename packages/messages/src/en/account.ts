@@ -10,6 +10,8 @@ export const signIn = {
   sendCode: 'Send code',
   unreachable: "Can't sign in right now",
   unreachableDetail: 'We couldn’t reach the service. Check your connection.',
+  inactiveTitle: 'This account isn’t active',
+  inactiveDetail: 'Our team has suspended it. Contact support to ask why, or about anything you’re owed.',
   staffTitle: 'This app is for customers and partners',
   staffDetail:
     'That is a staff account, which works in the staff console. To book a task, use another number or address.',

@@ -6,12 +6,15 @@ import { category, common, field, mail, status } from './common';
 import { demo } from './demo';
 import { errors } from './errors';
 import { crash, feed, home, myTasks, tabs } from './home';
-import { earnings, partnerHome, partnerTask, whereabouts } from './partner';
+import { earnings, partnerHome, partnerTask, payouts, whereabouts } from './partner';
+import { application, report } from './support';
 import { price, task } from './task';
 import { rating, receipt, tracking } from './tracking';
 import { ui } from './ui';
 
 export const en = {
+  application,
+  report,
   booking,
   payment,
   call,
@@ -38,6 +41,7 @@ export const en = {
   earnings,
   partnerHome,
   partnerTask,
+  payouts,
   rating,
   receipt,
   tracking,

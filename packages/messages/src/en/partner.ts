@@ -114,10 +114,27 @@ export const earnings = {
   tips: '{{amount}} in tips',
   yourRating: 'Your rating',
   payout: '{{amount}} payout',
-  cancellationFee: '{{amount}} cancellation fee',
+  cancellationFee: '{{amount}} for a task cut short',
+  deducted: '−{{amount}} refunded to the customer',
   extras: '+{{amount}} extras',
   tip: '+{{amount}} tip',
   emptyTitle: 'No earnings yet',
   empty: 'Finish a task and its payout and tip will show here.',
   findTasks: 'Find tasks',
+} as const;
+
+export const payouts = {
+  title: 'Payouts',
+  owed: 'Owed to you',
+  owedDetail: 'It goes into your next payout.',
+  owedRow: '{{amount}} owed to you',
+  behind: 'To come off your next earnings',
+  behindDetail: 'A customer was refunded after you were paid for their task. You don’t need to send anything back.',
+  behindRow: '{{amount}} to come off your next earnings',
+  settled: 'No earnings are waiting for a payout',
+  onItsWay: 'On its way',
+  paid: 'Paid',
+  reference: 'Reference {{reference}}',
+  emptyTitle: 'No payouts yet',
+  empty: 'When our team sends your earnings, each payout shows here with the bank’s reference.',
 } as const;

@@ -2,6 +2,8 @@
 export const task = {
   missingTitle: 'We can’t find this task',
   missing: 'It may have been removed, or it belongs to another account.',
+  takenTitle: 'This task is no longer yours',
+  taken: 'There is nothing more for you to do on it. Anything you were paid for it is in Earnings.',
   home: 'Go to Home',
   reference: 'Reference {{reference}}',
   stops: 'Stops',

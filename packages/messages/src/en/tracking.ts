@@ -3,7 +3,7 @@ import type { CancelCause, Move } from '@errand/domain';
 export const tracking = {
   searching: 'Finding you a partner',
   searchingAgain: 'Finding you a new partner',
-  givenBack: 'Your partner had to give this task back. It costs you nothing extra.',
+  givenBack: 'Your partner can’t carry on with this task. It costs you nothing extra.',
   deadlineTitle: 'Search deadline: {{when}}',
   deadline: 'If nobody accepts by then, the task is cancelled and you get a full refund.',
   booked: 'Booked · {{when}}',
@@ -55,7 +55,7 @@ export const tracking = {
     reject: 'Not accepted',
     book: 'Booked',
     assign: 'Assigned',
-    give_back: 'Given back by the partner',
+    give_back: 'Change of partner',
     set_off: 'On the way',
     arrive: 'At the first stop',
     complete: 'Completed',
@@ -88,6 +88,7 @@ export const tracking = {
   refunding: '{{amount}} refund on its way',
   refundInFull: 'That is everything you paid.',
   refundLessFee: '{{amount}} was kept as the cancellation fee.',
+  refundInPart: 'You paid {{amount}} in the end.',
   bookAnother: 'Book another task',
 } as const;
 

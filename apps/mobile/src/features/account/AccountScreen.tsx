@@ -7,6 +7,7 @@ import { PartnerAvatar } from '@/components/PartnerAvatar';
 import { SupportContact } from '@/components/SupportContact';
 import { useSession } from '@/data/session';
 import { Avatar, Column, Divider, ListRow, Screen } from '@/ui';
+import { ApplicationRow } from './ApplicationRow';
 import { DeleteAccountRow, SignOutRow } from './LeaveRows';
 import { useMissingMethod } from './missingMethod';
 
@@ -66,6 +67,7 @@ export function AccountScreen(): ReactNode {
             onPress={() => router.push('/family')}
           />
         ) : null}
+        {isCustomer ? <ApplicationRow /> : null}
         <SupportContact />
       </Column>
       <Divider />

@@ -1,7 +1,8 @@
 import { t } from '@errand/messages';
 import type { ReactNode } from 'react';
 import { useSignOut } from '@/data/signIn';
-import { Button, Screen } from '@/ui';
+import { Button, Divider, Screen } from '@/ui';
+import { ApplicationRow } from './ApplicationRow';
 import { ProfileFields, useProfileForm } from './ProfileFields';
 
 export function ProfileSetupScreen(): ReactNode {
@@ -14,6 +15,8 @@ export function ProfileSetupScreen(): ReactNode {
       footer={<Button label={t('profile.finish')} busy={profile.save.isPending} onPress={profile.submit} />}
     >
       <ProfileFields {...profile} />
+      <Divider />
+      <ApplicationRow />
       <Button label={t('account.signOut')} variant="plain" compact busy={signOut.isPending} onPress={signOut.mutate} />
     </Screen>
   );

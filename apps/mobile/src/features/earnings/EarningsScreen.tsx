@@ -11,9 +11,10 @@ import { TodaysEarnings } from '@/components/TodaysEarnings';
 import { nowMs } from '@/data/client';
 import { refreshEarnings, useEarnings, useOwnRating } from '@/data/earnings';
 import { Badge, Column, Divider, EmptyState, IconTile, Row, Screen, space, Text } from '@/ui';
+import { PayoutsLink } from './PayoutsLink';
 
 function EarningRow({ earning }: { earning: Earning }): ReactNode {
-  const { category, payoutMinor, extrasMinor, tipMinor } = earning;
+  const { category, payoutMinor, extrasMinor, tipMinor, deductedMinor } = earning;
   const money = (amountMinor: number): { amount: string } => ({ amount: formatMoney(amountMinor, earning.currency) });
   return (
     <Row accessible align="flex-start" style={{ paddingVertical: space.lg }}>
@@ -22,7 +23,7 @@ function EarningRow({ earning }: { earning: Earning }): ReactNode {
         <Row justify="space-between" align="baseline">
           <Text bold>{t(`category.${category}`)}</Text>
           <Text variant="section" role="none" tabular style={{ flexShrink: 0 }}>
-            {money(sumMinor([payoutMinor, extrasMinor, tipMinor])).amount}
+            {money(sumMinor([payoutMinor, extrasMinor, tipMinor, -deductedMinor])).amount}
           </Text>
         </Row>
         <Text variant="secondary" color="muted">
@@ -32,6 +33,7 @@ function EarningRow({ earning }: { earning: Earning }): ReactNode {
           <Badge label={t(earning.wasCancelled ? 'earnings.cancellationFee' : 'earnings.payout', money(payoutMinor))} />
           {extrasMinor > 0 ? <Badge label={t('earnings.extras', money(extrasMinor))} /> : null}
           {tipMinor > 0 ? <Badge tone="accent" label={t('earnings.tip', money(tipMinor))} /> : null}
+          {deductedMinor > 0 ? <Badge tone="warning" label={t('earnings.deducted', money(deductedMinor))} /> : null}
         </Row>
       </Column>
     </Row>
@@ -44,6 +46,7 @@ function Summary({ updatedAtMs }: { updatedAtMs: number }): ReactNode {
     <Column gap="lg" style={{ paddingBottom: space.sm }}>
       <OfflineBadge updatedAtMs={updatedAtMs} />
       <TodaysEarnings />
+      <PayoutsLink />
       {partner ? (
         <Row accessible wrap justify="space-between">
           <Text bold>{t('earnings.yourRating')}</Text>

@@ -2,6 +2,7 @@ import type { Role } from '@errand/domain';
 import { t } from '@errand/messages';
 import { router, usePathname } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
+import { taskHref } from '@/components/taskHref';
 import { nowMs } from '@/data/client';
 import { cacheFeedItem, isOwnAction } from '@/data/feed';
 import { useFeedEvents } from '@/data/feedEvents';
@@ -23,7 +24,9 @@ export function FeedNotifier({ role }: { role: Role }): ReactNode {
     if (event.type === 'offer' && Date.parse(event.offer.expiresAt) <= nowMs()) return;
 
     const href = destinationOf(item, role);
-    const isOnScreen = href.includes(item.taskId) ? pathname.startsWith(href) : pathname === href;
+    // A task that was taken away leaves a partner's Home without a word, so only its own screen tells of it.
+    const telling = event.type === 'given_back' ? taskHref(role, item.taskId) : href;
+    const isOnScreen = telling.includes(item.taskId) ? pathname.startsWith(telling) : pathname === telling;
     // A call rings over whatever screen is open.
     if (isInForeground() && (isOnScreen || pathname.endsWith('/updates') || event.type === 'incoming_call')) return;
 

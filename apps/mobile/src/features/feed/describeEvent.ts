@@ -31,7 +31,7 @@ export function describeEvent({ event, currency }: FeedItem, role: Role): string
 
 export function destinationOf({ event, taskId }: FeedItem, role: Role): string {
   if (event.type === 'message') return `/chat/${taskId}`;
-  // A partner cannot open a task that is only offered, or that they gave back.
+  // A partner cannot open a task that is only offered, or that was taken from them.
   if (role === 'partner' && (event.type === 'offer' || event.type === 'given_back')) return '/partner';
   return taskHref(role, taskId);
 }

@@ -21,7 +21,8 @@ export function OnDuty(): ReactNode {
 
   useFeedEvents((item) => {
     applyOfferEvent(item);
-    if (['completed', 'cancelled', 'tip'].includes(item.event.type)) refreshEarnings();
+    if (['completed', 'completed_by_staff', 'cancelled', 'given_back', 'tip'].includes(item.event.type))
+      refreshEarnings();
   });
 
   return <OfferBanner />;

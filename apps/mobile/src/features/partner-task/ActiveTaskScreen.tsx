@@ -9,8 +9,8 @@ import { LiveTask } from '@/components/LiveTask';
 import { LocationNotice } from '@/components/LocationNotice';
 import { OfflineBadge } from '@/components/OfflineBadge';
 import { StopList } from '@/components/StopList';
-import { SupportContact } from '@/components/SupportContact';
 import { formatStart, TaskDetails, TaskReference } from '@/components/TaskDetails';
+import { TaskHelp } from '@/components/TaskHelp';
 import { TaskMap } from '@/components/TaskMap';
 import { useWhereabouts } from '@/data/whereabouts';
 import { type MapInsets, openDirections, toast } from '@/device';
@@ -112,7 +112,7 @@ function HeldTask({ task, updatedAtMs }: { task: TaskView; updatedAtMs: number }
         <Button compact variant="plain" label={t('partnerTask.complete')} onPress={() => openCodeEntry(task.id)} />
       ) : null}
       {canMove(task.status, 'give_back', 'partner') ? <GiveBack taskId={task.id} /> : null}
-      <SupportContact />
+      <TaskHelp task={task} />
       <TaskReference task={task} />
     </MapSheet>
   );

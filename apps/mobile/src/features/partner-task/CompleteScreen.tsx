@@ -15,8 +15,8 @@ import { type ReactNode, useState } from 'react';
 import { ChatButton } from '@/components/ChatButton';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { LiveTask } from '@/components/LiveTask';
-import { SupportContact } from '@/components/SupportContact';
 import { TaskReference } from '@/components/TaskDetails';
+import { TaskHelp } from '@/components/TaskHelp';
 import { taskHref } from '@/components/taskHref';
 import { useCommand } from '@/data/useCommand';
 import { useNow } from '@/data/useNow';
@@ -44,7 +44,7 @@ function Locked({ task, leftMs }: { task: TaskView; leftMs: number | null }): Re
           </Text>
         </Column>
       )}
-      <SupportContact />
+      <TaskHelp task={task} />
       <TaskReference task={task} />
     </>
   );

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { returnHome } from '@/components/LiveTask';
 import { TaskReference } from '@/components/TaskDetails';
+import { TaskHelp } from '@/components/TaskHelp';
 import { Button, Card, Column, IconTile, Screen, space, Text } from '@/ui';
 
 /** How a partner's task ended, and what it earned them. */
@@ -51,6 +52,7 @@ export function FinishedTask({ task }: { task: TaskView }): ReactNode {
             {`${t(`category.${task.category}`)} · ${task.locality}`}
           </Text>
         </Card>
+        <TaskHelp task={task} />
         <TaskReference task={task} />
       </Column>
     </Screen>

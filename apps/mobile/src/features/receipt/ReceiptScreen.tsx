@@ -9,8 +9,8 @@ import { PartnerRow } from '@/components/PartnerRow';
 import { PriceLines, ShopCostNote } from '@/components/PriceBreakdown';
 import { StaffReason } from '@/components/StaffReason';
 import { StopList } from '@/components/StopList';
-import { SupportContact } from '@/components/SupportContact';
 import { TaskDetails, TaskReference } from '@/components/TaskDetails';
+import { TaskHelp } from '@/components/TaskHelp';
 import { nowMs } from '@/data/client';
 import { useReceipt } from '@/data/taskMoney';
 import { AmountRow, Badge, Card, Divider, Notice, Screen, Section, SkeletonRows, Text } from '@/ui';
@@ -83,7 +83,7 @@ function TaskReceipt({ task }: { task: TaskView }): ReactNode {
         </Section>
       ) : null}
       <Divider />
-      <SupportContact />
+      <TaskHelp task={task} />
       <TaskReference task={task} />
     </Screen>
   );

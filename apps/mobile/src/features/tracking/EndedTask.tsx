@@ -7,8 +7,8 @@ import { returnHome } from '@/components/LiveTask';
 import { OfflineBadge } from '@/components/OfflineBadge';
 import { Outcome } from '@/components/Outcome';
 import { StaffReason } from '@/components/StaffReason';
-import { SupportContact } from '@/components/SupportContact';
 import { TaskDetails, TaskReference } from '@/components/TaskDetails';
+import { TaskHelp } from '@/components/TaskHelp';
 import { openFeedback, promptForRating } from '@/data/feedback';
 import { Button, Column, Divider, Notice, Screen } from '@/ui';
 import { ReceiptLink } from './ReceiptLink';
@@ -32,6 +32,7 @@ function Refund({ task }: { task: TaskView }): ReactNode {
   const refundMinor = sumMinor(refunds.map(({ amountMinor }) => amountMinor));
   const keptMinor = sumMinor(paid.map(({ amountMinor }) => amountMinor)) - refundMinor;
   const isDone = refunds.every(({ status }) => status === 'refunded');
+  const kept = task.ending?.cause === 'customer' ? 'tracking.refundLessFee' : 'tracking.refundInPart';
   return (
     <Notice
       tone="accent"
@@ -39,7 +40,7 @@ function Refund({ task }: { task: TaskView }): ReactNode {
       title={t(isDone ? 'tracking.refunded' : 'tracking.refunding', {
         amount: formatMoney(refundMinor, task.currency),
       })}
-      message={t(keptMinor > 0 ? 'tracking.refundLessFee' : 'tracking.refundInFull', {
+      message={t(keptMinor > 0 ? kept : 'tracking.refundInFull', {
         amount: formatMoney(keptMinor, task.currency),
       })}
     />
@@ -57,10 +58,10 @@ export function EndedTask({ task, updatedAtMs }: { task: TaskView; updatedAtMs: 
     <Screen back gap="lg" actions={<OfflineBadge updatedAtMs={updatedAtMs} />} footer={footer}>
       <Ending task={task} />
       <StaffReason ending={task.ending} />
-      {task.ending ? <Refund task={task} /> : null}
+      <Refund task={task} />
       <Column gap="none">
         {task.status === 'rejected' ? null : <ReceiptLink taskId={task.id} />}
-        <SupportContact />
+        <TaskHelp task={task} />
       </Column>
       <Divider />
       <TaskDetails task={task} />

@@ -8,8 +8,8 @@ import { ExtraList } from '@/components/ExtraList';
 import { OfflineBadge } from '@/components/OfflineBadge';
 import { PartnerRow } from '@/components/PartnerRow';
 import { StopList } from '@/components/StopList';
-import { SupportContact } from '@/components/SupportContact';
 import { TaskDetails, TaskReference } from '@/components/TaskDetails';
+import { TaskHelp } from '@/components/TaskHelp';
 import { TaskMap } from '@/components/TaskMap';
 import { nowMs } from '@/data/client';
 import { usePartnerPosition } from '@/data/partnerPosition';
@@ -64,7 +64,7 @@ export function RunningTask({ task, updatedAtMs }: { task: TaskView; updatedAtMs
       <TaskDetails task={task} />
       <Divider />
       <ReceiptLink taskId={task.id} />
-      <SupportContact />
+      <TaskHelp task={task} />
       {canMove(task.status, 'cancel', 'customer') ? <CancelTask task={task} /> : null}
       <TaskReference task={task} />
     </MapSheet>

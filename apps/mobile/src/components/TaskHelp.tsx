@@ -1,0 +1,27 @@
+import type { TaskView } from '@errand/contract';
+import { t } from '@errand/messages';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Column, ListRow } from '@/ui';
+import { SupportContact } from './SupportContact';
+
+/** The two ways to reach our team about a task. */
+export function TaskHelp({ task }: { task: TaskView }): ReactNode {
+  const open = (): void => router.push(`/report/${task.id}`);
+  return (
+    <Column gap="none">
+      {task.hasOpenReport ? (
+        <ListRow
+          icon="shield-check"
+          tint="accent"
+          title={t('report.openRow')}
+          detail={t('report.openRowDetail')}
+          onPress={open}
+        />
+      ) : (
+        <ListRow icon="flag" title={t('report.title')} onPress={open} />
+      )}
+      <SupportContact />
+    </Column>
+  );
+}

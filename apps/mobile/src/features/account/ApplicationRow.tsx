@@ -1,0 +1,18 @@
+import { t } from '@errand/messages';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useApplication } from '@/data/application';
+import { ListRow } from '@/ui';
+
+export function ApplicationRow(): ReactNode {
+  const status = useApplication().data?.status;
+  return (
+    <ListRow
+      icon="bike"
+      tint={status && 'accent'}
+      title={t('application.title')}
+      detail={t(`application.row.${status ?? 'none'}`)}
+      onPress={() => router.push('/apply')}
+    />
+  );
+}
