@@ -1,8 +1,8 @@
 import { pathToFileURL } from 'node:url';
-import { buildServer, buildWeb, serverEntry } from './lib/build';
+import { buildConsole, buildServer, buildWeb, serverEntry } from './lib/build';
 
 const [command] = process.argv.slice(2).filter((word) => !word.startsWith('-'));
 const asksForHelp = process.argv.includes('--help') || process.argv.includes('-h');
-if ((command === 'demo' || command === 'serve') && !asksForHelp) await buildWeb();
+if ((command === 'demo' || command === 'serve') && !asksForHelp) await Promise.all([buildWeb(), buildConsole()]);
 await buildServer();
 await import(pathToFileURL(serverEntry).href);

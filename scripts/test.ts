@@ -1,7 +1,7 @@
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { buildServer, buildWeb } from './lib/build';
+import { buildConsole, buildServer, buildWeb } from './lib/build';
 import { ensureChromium } from './lib/chromium';
 import { root, runTool } from './lib/step';
 
@@ -21,13 +21,16 @@ async function runSuite(tool: string, args: string[], cwd: string): Promise<Tall
 }
 
 await ensureChromium();
-await buildWeb();
+await Promise.all([buildWeb(), buildConsole()]);
 await buildServer();
 
 // Arguments pick some of Vitest's tests, and leave Jest out.
 const filters = process.argv.slice(2);
+const projects = ['unit', 'server', 'browser'].map((name) => `--project=${name}`);
 const reporter = filters.length > 0 ? 'verbose' : 'default';
-const tallies = [await runSuite('vitest', ['run', `--reporter=${reporter}`, '--reporter=json', ...filters], root)];
+const tallies = [
+  await runSuite('vitest', ['run', ...projects, `--reporter=${reporter}`, '--reporter=json', ...filters], root),
+];
 if (filters.length === 0) tallies.push(await runSuite('jest', ['--json'], join(root, 'apps/mobile')));
 rmSync(scratch, { recursive: true });
 

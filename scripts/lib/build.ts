@@ -1,11 +1,12 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzipSync } from 'node:zlib';
 import { filesIn, root, runTool, unlessUpToDate } from './step';
 
 const serverDir = join(root, 'apps/server/dist/server');
 export const webDir = process.env.ERRAND_WEB_DIR ?? join(root, 'apps/server/dist/web');
+export const consoleDir = process.env.ERRAND_CONSOLE_DIR ?? join(root, 'apps/server/dist/console');
 export const serverEntry = join(serverDir, 'main.js');
 
 const sharedSources = ['domain', 'contract', 'client', 'messages'].map((name) => `packages/${name}/src`);
@@ -46,6 +47,11 @@ async function precompress(file: string): Promise<void> {
   writeFileSync(`${file}.br`, await brotli);
 }
 
+async function precompressAll(folder: string): Promise<void> {
+  const files = filesIn(folder).filter((file) => /\.(js|css)$/.test(file));
+  await Promise.all(files.map(precompress));
+}
+
 export async function exportApp(platforms: string[], outDir: string): Promise<void> {
   const args = ['export', ...platforms.flatMap((platform) => ['--platform', platform]), '--output-dir', outDir];
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
@@ -59,10 +65,19 @@ export function buildWeb(): Promise<void> {
   return unlessUpToDate(webDir, [...appSources, ...sharedSources], async () => {
     console.error('Building the app (about a minute the first time)…');
     await exportApp(['web'], webDir);
-    await Promise.all(
-      filesIn(webDir)
-        .filter((file) => /\.(js|css)$/.test(file))
-        .map(precompress),
-    );
+    await precompressAll(webDir);
+  });
+}
+
+export function buildConsole(): Promise<void> {
+  const sources = ['src', 'public', 'index.html', 'vite.config.ts'].map((name) => `apps/console/${name}`);
+  return unlessUpToDate(consoleDir, [...sources, ...sharedSources], async () => {
+    console.error('Building the console…');
+    const args = ['build', '--outDir', resolve(consoleDir), '--emptyOutDir', '--logLevel', 'warn'];
+    const env = { ...process.env, NODE_ENV: 'production' };
+    if ((await runTool('vite', args, { cwd: join(root, 'apps/console'), env, stdio: ['ignore', 2, 2] })) !== 0) {
+      throw new Error('The console could not be built.');
+    }
+    await precompressAll(consoleDir);
   });
 }

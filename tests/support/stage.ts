@@ -3,7 +3,7 @@ import { afterAll, afterEach, expect } from 'vitest';
 import { kmFromMarket } from '../../apps/server/test/support/errands';
 import type { Person } from '../../apps/server/test/support/people';
 import { useWorld } from '../../apps/server/test/support/use-world';
-import { webDir } from '../../scripts/lib/build';
+import { consoleDir, webDir } from '../../scripts/lib/build';
 import { findChromium } from '../../scripts/lib/chromium';
 
 export { checkout, confirm, draftInput, kmFromMarket, LAKE, MARKET } from '../../apps/server/test/support/errands';
@@ -16,6 +16,7 @@ export function launchChromium() {
     args: [
       // Tests reach nothing but loopback.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      ...(process.env.XF?.split(' ') ?? []),
       '--use-fake-device-for-media-stream',
       '--allow-loopback-in-peer-connection',
     ],
@@ -35,16 +36,19 @@ interface OpenOptions extends BrowserContextOptions {
  */
 export async function useStage(options = {}) {
   const [world, browser] = await Promise.all([
-    useWorld({ isRealTime: true, ...options, settings: { webRoot: webDir, ...options.settings } }),
+    useWorld({
+      isRealTime: true,
+      ...options,
+      settings: { webRoot: webDir, consoleRoot: consoleDir, ...options.settings },
+    }),
     launchChromium(),
   ]);
   const pageErrors: string[] = [];
 
   /** Signed in as `person`, or signed out with null. */
   async function open(person: Person | null, path = '/', { at, prepare, permissions = [], ...rest }: OpenOptions = {}) {
-    const session = person && [
-      { name: 'errand.token', value: JSON.stringify({ token: person.token, account: person.account }) },
-    ];
+    const name = path.startsWith('/console') ? 'errand.console.session' : 'errand.token';
+    const session = person && [{ name, value: JSON.stringify({ token: person.token, account: person.account }) }];
     const context = await browser.newContext({
       baseURL: world.url,
       viewport: { width: 390, height: 844 },
@@ -66,17 +70,29 @@ export async function useStage(options = {}) {
   const openPartner = (person: Person, path = '/', more: OpenOptions = {}) =>
     open(person, path, { at: kmFromMarket(1), ...more });
 
+  /** The staff console on a desktop. `path` is within it, as in `/reviews`. */
+  const openConsole = (staff: Person | null, path = '/', more: OpenOptions = {}) =>
+    open(staff, `/console${path}`, {
+      viewport: { width: 1440, height: 900 },
+      ...more,
+      async prepare(page) {
+        page.on('console', (line) => /Content.Security.Policy/.test(line.text()) && pageErrors.push(line.text()));
+        await more.prepare?.(page);
+      },
+    });
+
   afterEach(async () => {
     await Promise.all(browser.contexts().map((context) => context.close()));
     expect(pageErrors.splice(0)).toEqual([]);
   });
   afterAll(() => browser.close());
-  return { world, browser, open, openPartner };
+  return { world, browser, open, openPartner, openConsole };
 }
 
-/** Waits for text to be on the screen in front. Screens behind it in the stack stay in the page, hidden. */
-export const see = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true }).first().waitFor();
+/** Text on the screen in front. Screens behind it in the stack stay in the page, hidden. */
+export const visibleText = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+
+export const see = (page: Page, text: string | RegExp) => visibleText(page, text).first().waitFor();
 
 export const press = (page: Page, name: string | RegExp, role: 'button' | 'tab' | 'radio' = 'button') =>
   page.getByRole(role, { name }).first().click();

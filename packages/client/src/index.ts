@@ -5,6 +5,7 @@ import { Session } from './session';
 
 export { applyChatUpdate, type Chat, mergeMessages } from './chat';
 export type { Api, CallOptions } from './http';
+export { Intent } from './intent';
 export type { LinkStatus } from './link';
 export type { Follower } from './live';
 export { type NewMessage, Outbox } from './outbox';

@@ -1,3 +1,4 @@
+export * from './amounts';
 export * from './format';
 export * from './problems';
 export * from './translate';

@@ -3,13 +3,18 @@ import 'intl-pluralrules';
 import { createInstance, type TFunction } from 'i18next';
 import { en } from './en';
 
+/** By namespace. The console's entry adds its own. */
+export interface Catalogues {
+  translation: typeof en;
+}
+
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: Catalogues;
   }
 }
 
-const i18n = createInstance();
+export const i18n = createInstance();
 void i18n.init({
   lng: 'en',
   resources: { en: { translation: en } },

@@ -1,19 +1,5 @@
-import { parseAmountMinor } from '@errand/domain';
-import { formatMoney, t } from '@errand/messages';
-import { z } from 'zod';
+import { currencySign, formatMoney, t } from '@errand/messages';
 import type { TextFieldProps } from '@/ui';
-
-/** A form field that takes an amount as people type it, and gives minor units. */
-export function typedAmount(currency: string, maxMinor: number): z.ZodType<number, string> {
-  return z
-    .string()
-    .transform((typed) => parseAmountMinor(typed, currency))
-    .pipe(
-      z
-        .number(t('task.amountInvalid'))
-        .max(maxMinor, t('errors.amount_too_high', { amount: formatMoney(maxMinor, currency) })),
-    );
-}
 
 /** The keypad, the currency's sign and the limit. */
 export function amountFieldProps(
@@ -23,7 +9,7 @@ export function amountFieldProps(
   return {
     autoFocus: true,
     inputMode: 'decimal',
-    prefix: formatMoney(0, currency).replace(/[\d\s]/g, ''),
+    prefix: currencySign(currency),
     hint: t('task.amountCap', { amount: formatMoney(maxMinor, currency) }),
   };
 }

@@ -1,7 +1,7 @@
-import type { CallOptions } from '@errand/client';
-import { type EndpointName, type InputOf, isRefusal, type OutputOf, type TaskView } from '@errand/contract';
+import { Intent } from '@errand/client';
+import type { EndpointName, InputOf, OutputOf, TaskView } from '@errand/contract';
 import { type UseMutationOptions, type UseMutationResult, useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { newId } from '@/device';
 import { api } from './client';
 import { cacheTask } from './tasks';
@@ -14,28 +14,15 @@ function taskIn(reply: object): TaskView | null {
   return 'timeline' in carried ? (carried as TaskView) : null;
 }
 
-/**
- * One user action, one call. A task in the reply goes into the cache. When the answer never came, doing the same
- * again reuses the idempotency key, so that it takes effect once.
- */
+/** One user action, one call. A task in the reply goes into the cache. */
 export function useCommand<Name extends EndpointName>(name: Name, options?: Options<Name>): Command<Name> {
-  const unanswered = useRef<{ input: string; idempotencyKey: string } | null>(null);
+  const [intent] = useState(() => new Intent(api, newId));
 
   async function mutationFn(input: InputOf<Name>): Promise<OutputOf<Name>> {
-    const call = api[name] as (input: InputOf<Name>, options: CallOptions) => Promise<OutputOf<Name>>;
-    const text = JSON.stringify(input);
-    const idempotencyKey = unanswered.current?.input === text ? unanswered.current.idempotencyKey : newId();
-    unanswered.current = { input: text, idempotencyKey };
-    try {
-      const reply = await call(input, { idempotencyKey });
-      unanswered.current = null;
-      const task = taskIn(reply);
-      if (task) cacheTask(task);
-      return reply;
-    } catch (error) {
-      if (!isRefusal(error, 'offline', 'internal', 'unavailable')) unanswered.current = null;
-      throw error;
-    }
+    const reply = await intent.send(name, input);
+    const task = taskIn(reply);
+    if (task) cacheTask(task);
+    return reply;
   }
 
   return useMutation({ ...options, mutationFn });

@@ -1,10 +1,18 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import type { Settings } from '../runtime/services';
 
-/** The web app is built into a folder beside the server's own. */
-export function builtWebRoot(): string | null {
-  const folder = process.env.ERRAND_WEB_DIR ?? fileURLToPath(new URL('../web', import.meta.url));
+function builtRoot(name: string, givenFolder: string | undefined): string | null {
+  const folder = givenFolder ?? fileURLToPath(new URL(`../${name}`, import.meta.url));
   return existsSync(folder) ? folder : null;
+}
+
+/** The web app and the console are built into folders beside the server's own. */
+export function builtRoots(): Pick<Settings, 'webRoot' | 'consoleRoot'> {
+  return {
+    webRoot: builtRoot('web', process.env.ERRAND_WEB_DIR),
+    consoleRoot: builtRoot('console', process.env.ERRAND_CONSOLE_DIR),
+  };
 }
 
 /** The listeners stay, because Ctrl+C reaches us twice under npm, and the second must not cut the shutdown short. */

@@ -21,6 +21,8 @@ export interface Settings extends Pick<AppConfig, 'supportContact' | 'tiles' | '
   iceServers?: IceServer[];
   /** The built web app. */
   webRoot: string | null;
+  /** The built staff console. */
+  consoleRoot: string | null;
 }
 
 /** What is safe to use inside a transaction. */

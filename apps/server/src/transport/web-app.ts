@@ -1,20 +1,31 @@
 import { Refusal } from '@errand/contract';
 import helmet from '@fastify/helmet';
-import fastifyStatic from '@fastify/static';
+import fastifyStatic, { type FastifyStaticOptions } from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../runtime/services';
 import { sendProblem } from './problems';
 
 /** A bundler puts a hash of the content in these names. */
-const HASHED_NAME = /[-.][0-9a-f]{32}\./;
+const HASHED_NAME = /[-.][0-9a-f]{16,32}\./;
+const CONSOLE_PATH = '/console/';
 
 function tileOrigins({ tiles }: Settings): string[] {
   return tiles ? [new URL(tiles.url.replace('{s}', 'any')).origin.replace('//any.', '//*.')] : [];
 }
 
-/** Serves the built web app, whose own router takes every path that is not a file or part of the API. */
+function filesOf(root: string): FastifyStaticOptions {
+  return {
+    root,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders: (response, path) =>
+      response.setHeader('cache-control', HASHED_NAME.test(path) ? 'max-age=31536000, immutable' : 'no-cache'),
+  };
+}
+
+/** Serves the built web app and console, whose own routers take every path that is not a file or part of the API. */
 export async function serveWebApp(scope: FastifyInstance, settings: Settings): Promise<void> {
-  const { webRoot } = settings;
+  const { webRoot, consoleRoot } = settings;
   await scope.register(helmet, {
     contentSecurityPolicy: {
       directives: {
@@ -28,18 +39,15 @@ export async function serveWebApp(scope: FastifyInstance, settings: Settings): P
     // Tile servers ask to know which site uses them.
     referrerPolicy: { policy: 'strict-origin-when-cross-origin' },
   });
-  if (webRoot) {
-    await scope.register(fastifyStatic, {
-      root: webRoot,
-      preCompressed: true,
-      cacheControl: false,
-      setHeaders: (response, path) =>
-        response.setHeader('cache-control', HASHED_NAME.test(path) ? 'max-age=31536000, immutable' : 'no-cache'),
-    });
+  if (webRoot) await scope.register(fastifyStatic, filesOf(webRoot));
+  if (consoleRoot) {
+    await scope.register(fastifyStatic, { ...filesOf(consoleRoot), prefix: CONSOLE_PATH, decorateReply: !webRoot });
+    scope.get('/console', (_request, reply) => reply.redirect(CONSOLE_PATH));
   }
   scope.setNotFoundHandler((request, reply) => {
     const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html');
-    const isAppPath = webRoot && wantsPage && !request.url.startsWith('/v1/');
-    return isAppPath ? reply.sendFile('index.html') : sendProblem(reply, new Refusal('not_found'));
+    const root = request.url.startsWith(CONSOLE_PATH) ? consoleRoot : webRoot;
+    const isAppPath = root && wantsPage && !request.url.startsWith('/v1/');
+    return isAppPath ? reply.sendFile('index.html', root) : sendProblem(reply, new Refusal('not_found'));
   });
 }

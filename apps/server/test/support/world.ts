@@ -39,6 +39,7 @@ export async function startWorld({ isRealTime = false, settings = {}, ...parts }
         dataDir,
         proxyHops: 0,
         webRoot: null,
+        consoleRoot: null,
         supportContact: 'support@errand.example',
         tiles: null,
         demo: { accounts: DEMO_ACCOUNTS },

@@ -1,10 +1,10 @@
 import { ExtraInput, type TaskView } from '@errand/contract';
 import { extraProblem, MAX_EXTRAS, parseAmountMinor } from '@errand/domain';
-import { formatMoney, t } from '@errand/messages';
+import { formatMoney, t, typedAmount } from '@errand/messages';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { amountFieldProps, typedAmount } from '@/components/amountField';
+import { amountFieldProps } from '@/components/amountField';
 import { ControlledTextField } from '@/components/ControlledTextField';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { useCommand } from '@/data/useCommand';

@@ -1,8 +1,7 @@
 import { RatingInput } from '@errand/contract';
 import { parseAmountMinor } from '@errand/domain';
-import { t } from '@errand/messages';
+import { t, typedAmount } from '@errand/messages';
 import { z } from 'zod';
-import { typedAmount } from '@/components/amountField';
 
 export const CUSTOM_TIP = 'custom';
 

@@ -1,0 +1,3 @@
+import { buildConsole } from './lib/build';
+
+await buildConsole();
