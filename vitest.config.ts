@@ -11,7 +11,16 @@ export default defineConfig({
     projects: [
       { test: { name: 'unit', include: ['{packages,apps}/*/src/**/*.test.ts'], exclude, ...patient } },
       { test: { name: 'server', include: ['apps/server/test/**/*.test.ts'], exclude, ...patient } },
-      { test: { name: 'browser', include: ['tests/**/*.test.ts'], exclude, ...patient } },
+      {
+        test: {
+          name: 'browser',
+          include: ['tests/**/*.test.ts'],
+          exclude: [...exclude, 'tests/{postgres,faults}/**'],
+          ...patient,
+        },
+      },
+      // These need a Postgres server, and are left out of `npm test`.
+      { test: { name: 'postgres', include: ['tests/postgres/*.test.ts'], ...patient } },
     ],
   },
 });

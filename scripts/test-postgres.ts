@@ -1,0 +1,8 @@
+import { startPostgres } from './lib/postgres';
+import { runTool } from './lib/step';
+
+// The server's tests again, on a Postgres server, where transactions can race.
+const postgres = await startPostgres({ fsync: false });
+const env = { ...process.env, TEST_DATABASE_URL: postgres.url };
+const args = ['run', '--project=server', '--project=postgres', ...process.argv.slice(2)];
+process.exitCode = await runTool('vitest', args, { env }).finally(() => postgres.stop());
