@@ -68,7 +68,9 @@ export async function startPostgres({ fsync = true }: { fsync?: boolean } = {}):
   const user = unprivilegedUser();
   const folder = mkdtempSync(join(tmpdir(), 'errand-postgres-'));
   if (user) chownSync(folder, user.uid, user.gid);
-  const options = { ...user, cwd: folder, env: { ...process.env, LC_ALL: 'C' } };
+  // Its log is read in English, and letter case must fold beyond ASCII.
+  const locale = process.platform === 'linux' ? 'C.UTF-8' : 'en_US.UTF-8';
+  const options = { ...user, cwd: folder, env: { ...process.env, LC_ALL: locale } };
   const layout = ['--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-sync'];
   await promisify(execFile)(join(binaries, 'initdb'), ['-D', folder, ...layout], options);
 

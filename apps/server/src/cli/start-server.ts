@@ -1,13 +1,14 @@
 import type { AddressInfo } from 'node:net';
 import { areaDirectory } from '../geography/area-directory';
 import { positionBook } from '../geography/position-book';
-import { inProcessBus } from '../providers/bus';
+import { inProcessBus, topics } from '../providers/bus';
 import { systemClock } from '../providers/clock';
 import { folderStore } from '../providers/files/folder-store';
 import { localPaymentProvider } from '../providers/payment/local-provider';
 import { secureRandom } from '../providers/random';
 import { createLog } from '../runtime/log';
 import type { Services } from '../runtime/services';
+import { drainOnClose } from '../transport/drain';
 import { createGate } from '../transport/gate';
 import { createHttpServer } from '../transport/http';
 import { serveLive } from '../transport/live';
@@ -61,6 +62,7 @@ export function explainListenFailure(error: NodeJS.ErrnoException, { host, port 
 export async function startServer(services: Services, address: Address): Promise<RunningServer> {
   const authenticate = authenticator(services);
   const app = createHttpServer(services, createGate(authenticate), routes);
+  drainOnClose(app);
   const rechecking = await serveLive(app, { services, channels, authenticate });
   await app.register((scope) => serveWebApp(scope, services.settings));
   await app.listen(address).catch(async (error) => {
@@ -69,6 +71,7 @@ export async function startServer(services: Services, address: Address): Promise
   });
 
   const sweep = startSweep(services);
+  const stopListening = services.bus.listen(topics.missed, () => void rechecking.run());
   return {
     port: (app.server.address() as AddressInfo).port,
     async catchUp(): Promise<void> {
@@ -76,6 +79,7 @@ export async function startServer(services: Services, address: Address): Promise
       await rechecking.run();
     },
     async stop(): Promise<void> {
+      stopListening();
       await app.close();
       await sweep.stop();
     },

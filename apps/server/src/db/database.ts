@@ -9,13 +9,17 @@ export type DatabaseLocation = { url: string } | { dataDir: string };
 
 async function openPool(location: DatabaseLocation): Promise<PostgresPool> {
   return 'url' in location
-    ? (await import('./server-pool')).serverPool(location.url)
+    ? (await import('./server-pool')).serverPool(location.url, 'maintenance')
     : (await import('./embedded-pool')).embeddedPool(location.dataDir);
+}
+
+export function databaseOn(pool: PostgresPool): Db {
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }
 
 /** Connects and brings the schema up to date. Close it with `destroy()`. */
 export async function openDatabase(location: DatabaseLocation): Promise<Db> {
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: await openPool(location) }) });
+  const db = databaseOn(await openPool(location));
   try {
     await migrate(db);
   } catch (error) {

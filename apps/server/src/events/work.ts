@@ -1,8 +1,11 @@
 import type { FeedItem } from '@errand/contract';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
+import { isConflict } from '../db/unavailable';
 import { type BusMessage, topics } from '../providers/bus';
 import type { Services, Tools } from '../runtime/services';
+
+const MAX_TRIES = 3;
 
 type NewFeedItem = Omit<FeedItem, 'seq'>;
 
@@ -25,7 +28,7 @@ async function appendToFeed(work: Work, userId: string, item: NewFeedItem): Prom
 }
 
 /** Locks are taken in one order everywhere: the task, then the partner, then feeds by id, which is why those come last. */
-export async function transact<Result>(services: Services, run: (work: Work) => Promise<Result>): Promise<Result> {
+async function transactOnce<Result>(services: Services, run: (work: Work) => Promise<Result>): Promise<Result> {
   const { clock, random, log, settings, areas, positions } = services;
   const hints = new Map<string, BusMessage | undefined>();
   const feedItems: { userId: string; item: NewFeedItem }[] = [];
@@ -46,4 +49,16 @@ export async function transact<Result>(services: Services, run: (work: Work) => 
 
   for (const [topic, message] of hints) services.bus.publish(topic, message);
   return result;
+}
+
+/** One transaction. If it loses a deadlock it is run afresh, so `run` must act only through its work. */
+export async function transact<Result>(services: Services, run: (work: Work) => Promise<Result>): Promise<Result> {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await transactOnce(services, run);
+    } catch (err) {
+      if (!isConflict(err) || tries === MAX_TRIES) throw err;
+      services.log.warn({ err }, 'A transaction lost a conflict, and runs again');
+    }
+  }
 }

@@ -22,6 +22,8 @@ export const topics = {
   sessions: (userId: string): string => `sessions:${userId}`,
   /** Some row has just become due. */
   due: 'due',
+  /** Hints may have been lost. */
+  missed: 'missed',
 };
 
 export function inProcessBus(): Bus {

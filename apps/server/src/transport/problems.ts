@@ -3,6 +3,7 @@ import { describeError, describeIssue } from '@errand/messages';
 import type { FastifyError, FastifyReply } from 'fastify';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
+import { DatabaseUnavailable } from '../db/unavailable';
 
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const parsed = schema.safeParse(input, { error: describeIssue });
@@ -17,7 +18,7 @@ export function toRefusal(error: unknown, log: Logger): Refusal {
   if (statusCode === errorStatus.too_large) return new Refusal('too_large');
   if (statusCode < 500) return new Refusal('invalid_request', { field: 'body', problem: message });
   log.error({ err: error }, 'A request failed');
-  return new Refusal('internal');
+  return new Refusal(error instanceof DatabaseUnavailable ? 'unavailable' : 'internal');
 }
 
 export function sendProblem(reply: FastifyReply, refusal: Refusal): FastifyReply {
