@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { answerCalls } from '../../apps/server/src/demo/answer-calls';
+import { twoOnATask } from '../../apps/server/test/support/messages';
 import { refusal } from '../../apps/server/test/support/use-world';
 import { cuttablePath } from '../support/call-path';
 import { press, see, useStage } from '../support/stage';
@@ -116,7 +117,8 @@ test('with the camera refused, a caller is heard and still sees the other side, 
 });
 
 test('with the microphone refused, nobody is rung and the way to allow it is explained', async () => {
-  const { meera } = await twoPhones({ customerAllows: ['camera'] });
+  const { customer, taskId } = await twoOnATask(world);
+  const meera = await open(customer, `/task/${taskId}`, { permissions: ['camera'] });
   await press(meera, 'Video call');
   await see(meera, 'allow the microphone, then try again');
   expect(await world.db.selectFrom('call_sessions').selectAll().execute()).toEqual([]);
@@ -150,9 +152,8 @@ test('a declined call says so, and one that cannot connect is retried with audio
 });
 
 test('a simulated partner answers with a moving picture that is labelled as a test stream', async () => {
-  const [customer, partner] = [await world.customer(), await world.partner()];
-  const task = await world.bookUntil('on_task', customer, partner);
-  const page = await open(customer, `/task/${task.id}`, { permissions: BOTH, reducedMotion: 'no-preference' });
+  const { customer, partner, taskId } = await twoOnATask(world);
+  const page = await open(customer, `/task/${taskId}`, { permissions: BOTH, reducedMotion: 'no-preference' });
   await press(page, 'Video call');
   await see(page, 'Calling…');
   await world.advance(5000);

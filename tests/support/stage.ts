@@ -10,13 +10,29 @@ export { checkout, confirm, draftInput, kmFromMarket, LAKE, MARKET } from '../..
 
 const WAIT_MS = 30_000;
 
+const UNWANTED_FEATURES = [
+  // Each context is a window, whose address bar and spare renderer would take a third of Chromium's time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  // This list replaces Playwright's own, of which these matter here.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'LensOverlay',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+];
+
 export function launchChromium() {
   return chromium.launch({
     executablePath: findChromium(),
     args: [
       // Tests reach nothing but loopback.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
-      ...(process.env.XF?.split(' ') ?? []),
+      `--disable-features=${UNWANTED_FEATURES}`,
       '--use-fake-device-for-media-stream',
       '--allow-loopback-in-peer-connection',
     ],

@@ -1,15 +1,13 @@
 import { DAY_MS, defaultRates, HOUR_MS, MINUTE_MS } from '@errand/domain';
 import { describe, expect, test } from 'vitest';
-import { importArea } from '../src/features/areas/import-area';
-import { box, file, polygon } from './geography/support';
+import { box, polygon } from './geography/support';
 import { checkout, draftInput, LAKE, MARKET } from './support/errands';
 import { refusal, useWorld } from './support/use-world';
 import { START } from './support/world';
 
 const world = await useWorld();
 const later = (ms) => new Date(START.getTime() + ms).toISOString();
-const addArea = (name, shape, options = {}) =>
-  importArea(world.db, file('area.geojson', shape), { name, timezone: 'Asia/Kolkata', currency: 'INR', ...options });
+const { addArea } = world;
 
 describe('a quote', () => {
   test('prices 6 route km and 45 minutes at 117, and 6 straight km at 131', async () => {

@@ -7,10 +7,23 @@ function subscribe(listeners, listener) {
   return { remove: () => listeners.delete(listener) };
 }
 
+function keychain() {
+  if (phone.isKeychainBroken) throw new Error('Could not decrypt the value');
+  return phone.keychain;
+}
+
 export const secureStore = {
-  getItemAsync: async (key) => phone.keychain.get(key) ?? null,
-  setItemAsync: async (key, value) => void phone.keychain.set(key, value),
-  deleteItemAsync: async (key) => void phone.keychain.delete(key),
+  getItemAsync: async (key) => keychain().get(key) ?? null,
+  setItemAsync: async (key, value) => void keychain().set(key, value),
+  deleteItemAsync: async (key) => void keychain().delete(key),
+};
+
+export const netInfo = {
+  configure: () => {},
+  addEventListener(listener) {
+    listener({ isConnected: phone.isOnline });
+    return subscribe(phone.networkListeners, listener).remove;
+  },
 };
 
 const locationPermission = async () => ({

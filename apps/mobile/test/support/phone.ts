@@ -1,6 +1,9 @@
 function freshPhone() {
   return {
     keychain: new Map(),
+    isKeychainBroken: false,
+    isOnline: true,
+    networkListeners: new Set(),
     clipboard: '',
     toasts: [],
     notifications: [],
@@ -12,7 +15,6 @@ function freshPhone() {
     capturing: new Set(),
     isRinging: false,
     isOnLoudspeaker: false,
-    cameraAllowed: true,
     position: { lat: 12.97, lng: 77.59 },
     positionWatchers: new Set(),
     files: new Map(),
@@ -35,6 +37,11 @@ export function currentFix() {
 export function movePhone(position) {
   phone.position = position;
   for (const watcher of phone.positionWatchers) watcher(currentFix());
+}
+
+export function setOnline(isOnline) {
+  phone.isOnline = isOnline;
+  for (const listener of phone.networkListeners) listener({ isConnected: isOnline });
 }
 
 export function tapNotification(content) {

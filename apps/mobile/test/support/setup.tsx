@@ -1,9 +1,17 @@
 import 'react-native-gesture-handler/jestSetup';
 import { timeoutManager } from '@tanstack/react-query';
 import WebSocket from 'ws';
+import { phone, resetPhone } from './phone';
 
-// Only native modules are replaced. The network, the router and the app's own code are real.
-globalThis.WebSocket = WebSocket;
+// Only native modules are replaced. The router, the app's own code and, while the phone is online, the network are real.
+globalThis.WebSocket = class extends WebSocket {
+  constructor(url) {
+    super(url);
+    if (!phone.isOnline) this.terminate();
+  }
+};
+globalThis.hostFetch = fetch;
+globalThis.fetch = (...args) => (phone.isOnline ? hostFetch(...args) : Promise.reject(new TypeError('No network')));
 
 jest.mock('expo-secure-store', () => require('./nativeModules').secureStore);
 jest.mock('expo-location', () => require('./nativeModules').location);
@@ -22,7 +30,9 @@ jest.mock('react-native-webrtc', () => require('./webrtc').webrtc);
 jest.mock('react-native-incall-manager', () => require('./webrtc').inCallManager);
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: () => {} }));
 jest.mock('react-native-maps', () => require('./nativeModules').maps);
-jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+// The test renderer makes no native views, and the sheet warns when its scroller has no handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+jest.mock('@react-native-community/netinfo', () => require('./nativeModules').netInfo);
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -36,7 +46,7 @@ timeoutManager.setTimeoutProvider({
 });
 
 beforeEach(async () => {
-  require('./phone').resetPhone();
+  resetPhone();
   require('./webrtc').installCallModules(true);
   await require('@react-native-async-storage/async-storage').clear();
 });
