@@ -1,6 +1,7 @@
 import { HOUR_MS, KM_PER_DEGREE, MINUTE_MS, OFFER_MS } from '@errand/domain';
 import { describe, expect, test } from 'vitest';
 import { confirm, kmFromMarket, MARKET } from './support/errands';
+import { raceCancelAndAccept, raceTwoPartners, raceTwoTasks } from './support/races';
 import { refusal, useWorld } from './support/use-world';
 
 const world = await useWorld();
@@ -137,22 +138,15 @@ describe('races', () => {
     for (let missed = 0; missed < 3; missed++) await wait(OFFER_MS, partners);
     expect(await offerCounts(partners)).toEqual([1, 1]);
 
-    const tries = partners.map((partner) =>
-      Promise.all(Array.from({ length: 100 }, () => refusal(partner.api.acceptOffer({ taskId })))),
-    );
-    const results = (await Promise.all(tries)).map((codes) => [...new Set(codes)].join());
-    expect(results.sort()).toEqual(['accepted', 'offer_gone']);
-    expect((await customer.api.listFeed()).items.filter(({ event }) => event.type === 'assigned')).toHaveLength(1);
+    await raceTwoPartners({ customer, partners, taskId }, 100);
   });
 
   test('a partner who accepts two ASAP tasks at once gets one, and the other goes to someone else', async () => {
     const [customer, [eager, other]] = [await world.customer(), await partnersAt(1, 3)];
     const ids = [(await world.book(customer)).id, (await world.book(customer)).id];
-    const results = await Promise.all(ids.map((taskId) => refusal(eager.api.acceptOffer({ taskId }))));
-    expect(results.filter((result) => result === 'accepted')).toHaveLength(1);
+    const left = await raceTwoTasks(eager, ids);
 
     await wait(OFFER_MS, [eager, other]);
-    const left = ids[1 - results.indexOf('accepted')];
     expect([await offered(eager), await offered(other)]).toEqual([[], [left]]);
   });
 
@@ -161,14 +155,7 @@ describe('races', () => {
     for (let round = 0; round < 6; round++) {
       const partner = await world.partner();
       const { id: taskId } = await world.book(customer);
-      const moves = [() => customer.api.cancelTask({ taskId, feeMinor: 0 }), () => partner.api.acceptOffer({ taskId })];
-      const results = await Promise.all((round % 2 ? moves : moves.toReversed()).map((move) => refusal(move())));
-      const { status } = await customer.api.getTask({ taskId });
-      const { totalMinor } = await customer.api.getReceipt({ taskId });
-      expect([
-        ['cancelled', 0, 'accepted', 'offer_gone'],
-        ['assigned', 11700, 'accepted', 'cancellation_fee_changed'],
-      ]).toContainEqual([status, totalMinor, ...results.sort()]);
+      await raceCancelAndAccept({ customer, partner, taskId }, round);
       await partner.api.goOffline();
     }
   });

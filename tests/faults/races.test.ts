@@ -1,0 +1,158 @@
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
+import { checkout, confirm, draftInput, kmFromMarket } from '../../apps/server/test/support/errands';
+import * as races from '../../apps/server/test/support/races';
+import { refusal } from '../../apps/server/test/support/use-world';
+import { useCluster } from './support/cluster';
+
+const ROUNDS = 30;
+const { via } = races;
+const cluster = await useCluster();
+const { db } = cluster;
+const staff = [await cluster.staff(), await cluster.staff()];
+
+async function cancel(customer, taskId) {
+  await customer.api.cancelTask({ taskId, feeMinor: (await customer.api.getCancellation({ taskId })).feeMinor });
+}
+
+/** Going online renews a partner's position, and makes the searches nearby look again now. */
+const stayOnline = (partner) => partner.api.goOnline(kmFromMarket(partner.km));
+
+async function untilOffered(partner, taskId) {
+  const offers = async () => (await stayOnline(partner)).offers.map((offer) => offer.taskId);
+  await expect.poll(offers).toContain(taskId);
+}
+
+test('of two partners who accept at once, 100 times, one wins', async () => {
+  const [customer, ...partners] = await Promise.all([cluster.customer(), cluster.partner(1), cluster.partner(2)]);
+  for (let round = 0; round < 100; round++) {
+    await stayOnline(partners[0]);
+    const { id: taskId } = await cluster.book(customer);
+    // After three unanswered offers, several go out at a time.
+    await db.updateTable('offers').set({ times_missed: 3 }).where('task_id', '=', taskId).execute();
+    await untilOffered(partners[1], taskId);
+    await races.raceTwoPartners({ customer, partners, taskId }, 2);
+    await via(customer, round).api.cancelTask({ taskId, feeMinor: 4900 });
+  }
+});
+
+test('a partner who accepts two ASAP tasks at once gets one, and the other goes to someone else', async () => {
+  const [customer, eager, other] = await Promise.all([cluster.customer(), cluster.partner(1), cluster.partner(3)]);
+  for (let round = 0; round < ROUNDS; round++) {
+    await stayOnline(eager);
+    const taskIds = [(await cluster.book(customer)).id, (await cluster.book(customer)).id];
+    const left = await races.raceTwoTasks(eager, taskIds);
+    await untilOffered(other, left);
+    for (const taskId of taskIds) await cancel(customer, taskId);
+  }
+});
+
+test('cancel and accept at once end as one or the other, never both', async () => {
+  const [customer, partner] = await Promise.all([cluster.customer(), cluster.partner()]);
+  for (let round = 0; round < ROUNDS; round++) {
+    await stayOnline(partner);
+    const { id: taskId } = await cluster.book(customer);
+    const isAssigned = (await races.raceCancelAndAccept({ customer, partner, taskId }, round)) === 'assigned';
+    if (isAssigned) await cancel(customer, taskId);
+    expect(await cluster.providerBooks(taskId)).toEqual([[11700, isAssigned ? 6800 : 11700]]);
+  }
+});
+
+test('paying four times at once and approving an extra twice capture each once', async () => {
+  const [customer, partner] = await Promise.all([cluster.customer(), cluster.partner()]);
+  for (let round = 0; round < ROUNDS; round++) {
+    const draft = await customer.api.saveDraft(draftInput());
+    const taskId = draft.id;
+    await races.racePayments(customer, draft);
+    await untilOffered(partner, taskId);
+    await partner.api.acceptOffer({ taskId });
+    await partner.api.setOff({ taskId });
+    const { extras } = await partner.api.requestExtra({ taskId, amountMinor: 5000, reason: 'Parking' });
+    await races.raceApprovals(customer, { taskId, extraId: extras[0].id });
+    expect(await cluster.providerBooks(taskId)).toEqual([
+      [11700, 0],
+      [5000, 0],
+    ]);
+    await cancel(customer, taskId);
+  }
+});
+
+test('two cancellations, a rejection and the deadline refund once, though the first answer goes unrecorded', async () => {
+  const [customer, faraway] = await Promise.all([cluster.customer(), cluster.partner(30)]);
+  await cluster.query(sql`
+    create function lose_answer() returns trigger language plpgsql as $$ begin raise query_canceled; end $$;
+    create trigger first_answer_is_lost before update on payments for each row
+      when (new.kind = 'refund' and new.status = 'refunded' and new.attempts = 1) execute function lose_answer()`);
+  onTestFinished(() => cluster.query(sql`drop function lose_answer cascade`));
+
+  const taskIds = [];
+  for (let round = 0; round < ROUNDS; round++) {
+    const { id: taskId } = await cluster.book(customer);
+    taskIds.push(taskId);
+    const now = new Date();
+    await db.updateTable('tasks').set({ search_deadline: now, due_at: now }).where('id', '=', taskId).execute();
+    await races.raceEndings({ customer, staff: staff[0], taskId }, () => stayOnline(faraway));
+  }
+  for (const taskId of taskIds) {
+    await expect
+      .poll(async () => races.payments(await customer.api.getTask({ taskId })))
+      .toEqual(['booking 11700 refunded', 'refund 11700 refunded']);
+    expect(await cluster.providerBooks(taskId)).toEqual([[11700, 11700]]);
+  }
+});
+
+test('of two staff who end one task at once, the second is told that it has changed', async () => {
+  const [customer, partner] = await Promise.all([cluster.customer(), cluster.partner()]);
+  for (let round = 0; round < ROUNDS; round++) {
+    await stayOnline(partner);
+    const { id: taskId, version } = await cluster.bookUntil('en_route', customer, partner);
+    const seen = { taskId, version, reason: 'The customer called' };
+    const results = await Promise.all([
+      refusal(via(staff[0], round).api.cancelByStaff({ ...seen, refundMinor: 11700, payoutMinor: 0 })),
+      refusal(via(staff[1], round + 1).api.completeByStaff({ ...seen, refundMinor: 1000, payoutMinor: 10000 })),
+    ]);
+    expect(results.toSorted()).toEqual(['accepted', 'task_changed']);
+    expect(await cluster.providerBooks(taskId)).toEqual([[11700, results[0] === 'accepted' ? 11700 : 1000]]);
+  }
+});
+
+test('two payout runs at once pay each earning once, and a run is marked paid once', async () => {
+  const [customer, partner] = await Promise.all([cluster.customer(), cluster.partner()]);
+  const bothStaff = async (name, input) =>
+    (await Promise.all(staff.map((member, side) => refusal(member.on[side].api[name](input))))).sort();
+  for (let round = 0; round < ROUNDS; round++) {
+    await stayOnline(partner);
+    await cluster.bookUntil('completed', customer, partner);
+    expect(await bothStaff('makePayoutRun', { currency: 'INR' })).toEqual(['accepted', 'nothing_owed']);
+    const [{ runNumber, amountMinor }] = (await partner.api.listOwnPayouts()).payouts;
+    expect(amountMinor).toBe(11100);
+    expect(await bothStaff('markPayoutRunPaid', { runNumber, reference: 'UTR 1' })).toEqual([
+      'accepted',
+      'run_already_paid',
+    ]);
+  }
+});
+
+test('deleting an account while it books leaves a booking, or no details and no money kept', async () => {
+  const customers = await Promise.all(Array.from({ length: ROUNDS }, cluster.customer));
+  for (const [round, customer] of customers.entries()) {
+    const order = await checkout(customer, await customer.api.saveDraft(draftInput()));
+    const booking = [confirm(customer.on[0], order), customer.on[0].api.saveDraft(draftInput())].map(refusal);
+    // Each read lets the booking get a little further first.
+    for (let read = 0; read < round % 6; read++) await customer.on[1].api.getAccount();
+    const [deletion, ...booked] = await Promise.all([refusal(customer.on[1].api.deleteAccount()), ...booking]);
+
+    const stops = await cluster.query(sql`
+      select from stops join tasks on tasks.id = task_id where customer_id = ${customer.id}`);
+    if (deletion === 'accepted') {
+      expect(stops).toEqual([]);
+      expect(['accepted', 'unauthenticated', 'not_found']).toEqual(expect.arrayContaining(booked));
+    } else {
+      expect([deletion, ...booked, stops.length]).toEqual(['account_has_open_task', 'accepted', 'accepted', 4]);
+    }
+    Object.assign(customer, { taskId: order.task.id, isDeleted: deletion === 'accepted' });
+  }
+  for (const { taskId, isDeleted } of customers) {
+    expect(isDeleted ? [[], [[11700, 11700]]] : [[[11700, 0]]]).toContainEqual(await cluster.providerBooks(taskId));
+  }
+});
