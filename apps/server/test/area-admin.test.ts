@@ -1,3 +1,4 @@
+import type { Api } from '@errand/client';
 import { AmountMinor, AreaRates, areaAdminEndpoints, areaLimits, rateLimits } from '@errand/contract';
 import { defaultRates, MAX_MINUTES, priceErrand } from '@errand/domain';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -8,7 +9,7 @@ import { refusal, useWorld } from './support/use-world';
 
 const world = await useWorld();
 const RATES = defaultRates('INR');
-let staff;
+let staff: Api;
 beforeEach(async () => {
   staff = (await world.staff()).api;
 });

@@ -3,7 +3,7 @@ import type { Api, CallOptions } from './http';
 
 /** One control's calls. When the answer never came, doing the same again reuses the key, so it takes effect once. */
 export class Intent {
-  private unanswered: { request: string; idempotencyKey: string } | null = null;
+  private unanswered: { request: string; bytes: unknown; idempotencyKey: string } | null = null;
 
   constructor(
     private readonly api: Api,
@@ -12,9 +12,12 @@ export class Intent {
 
   async send<Name extends EndpointName>(name: Name, input: InputOf<Name>): Promise<OutputOf<Name>> {
     const call = this.api[name] as (input: InputOf<Name>, options: CallOptions) => Promise<OutputOf<Name>>;
-    const request = JSON.stringify([name, input]);
-    const idempotencyKey = this.unanswered?.request === request ? this.unanswered.idempotencyKey : this.newId();
-    this.unanswered = { request, idempotencyKey };
+    // An upload is told by its identity, since as JSON it would be many times its own size.
+    const { bytes, ...fields }: { bytes?: unknown } = { ...(input as object) };
+    const request = JSON.stringify([name, fields]);
+    const last = this.unanswered;
+    const idempotencyKey = last?.request === request && last.bytes === bytes ? last.idempotencyKey : this.newId();
+    this.unanswered = { request, bytes, idempotencyKey };
     try {
       const reply = await call(input, { idempotencyKey });
       this.unanswered = null;

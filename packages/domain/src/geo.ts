@@ -10,6 +10,12 @@ const RADIANS = Math.PI / 180;
 
 export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS;
 
+/** Reads "12.97, 77.59". What is not a number comes out as NaN, and ranges are the caller's to check. */
+export function parsePosition(text: string): LatLng {
+  const [, lat, lng] = /^\s*([-+]?[\d.]+)\s*[,;\s]\s*([-+]?[\d.]+)\s*$/.exec(text) ?? [];
+  return { lat: Number(lat), lng: Number(lng) };
+}
+
 export function greatCircleKm(from: LatLng, to: LatLng): number {
   const haversine =
     Math.sin(((to.lat - from.lat) * RADIANS) / 2) ** 2 +

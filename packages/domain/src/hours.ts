@@ -16,7 +16,12 @@ export function isWithinHours(hours: Hours, minuteOfDay: number): boolean {
   return isAlwaysOpen(hours) || sinceOpening(minuteOfDay) < sinceOpening(hours.closeMinute);
 }
 
-function parseTimeOfDay(text: string | undefined): number | null {
+export function crossesMidnight({ openMinute, closeMinute }: Hours): boolean {
+  return closeMinute > 0 && closeMinute < openMinute;
+}
+
+/** Reads "07:00" as minutes after midnight, or gives null. */
+export function parseTimeOfDay(text: string | undefined): number | null {
   const match = /^(\d{1,2})(?:[:.]([0-5]\d))?$/.exec(text?.trim() ?? '');
   const minute = match ? Number(match[1]) * 60 + Number(match[2] ?? 0) : Number.NaN;
   return minute <= MINUTES_PER_DAY ? minute % MINUTES_PER_DAY : null;

@@ -69,14 +69,20 @@ function firstMinute(hours: Hours): number {
   return isAlwaysOpen(hours) ? 0 : hours.openMinute;
 }
 
+/** The local date on which the latest working day began. */
+export function workingDate({ hours, timezone }: Opening, instant: Date): string {
+  return addMs(instant, (offsetMinutes(instant, timezone) - firstMinute(hours)) * MINUTE_MS)
+    .toISOString()
+    .slice(0, 10);
+}
+
 /**
  * A holiday cancels the working day that would begin on its date. With hours that cross midnight, the night before
  * runs to its usual end, and the holiday's own night stays closed after midnight too.
  */
-export function isOpenAt({ hours, timezone, holidays }: Opening, instant: Date): boolean {
-  if (!isWithinHours(hours, minuteOfDay(instant, timezone))) return false;
-  const workingDay = addMs(instant, (offsetMinutes(instant, timezone) - firstMinute(hours)) * MINUTE_MS);
-  return !holidays.includes(workingDay.toISOString().slice(0, 10));
+export function isOpenAt(opening: Opening, instant: Date): boolean {
+  const { hours, timezone, holidays } = opening;
+  return isWithinHours(hours, minuteOfDay(instant, timezone)) && !holidays.includes(workingDate(opening, instant));
 }
 
 /** When a closed area opens again. Null while it is open. */

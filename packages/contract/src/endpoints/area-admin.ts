@@ -52,7 +52,7 @@ export type ManagedArea = z.infer<typeof ManagedArea>;
 /** The area as its editor saw it. A change is refused once that is out of date. The name goes to the audit log. */
 const AreaAsSeen = z.object({ areaId: Id, areaName: AreaName, revision: numeric(Seq) });
 
-const upload = {
+export const importUpload = {
   maxBytes: areaLimits.fileMegabytes * 1_000_000,
   tooLarge: (): Refusal => new Refusal('import_too_large', { megabytes: areaLimits.fileMegabytes }),
 };
@@ -99,10 +99,11 @@ export const areaAdminEndpoints = {
     kind: 'action',
     method: 'POST',
     path: '/v1/staff/boundary-previews',
-    summary: 'The area that a GeoJSON file would make. Stores nothing',
+    summary:
+      'The boundary that a GeoJSON file would make, checked against the time zone if one is given. Stores nothing',
     access: STAFF,
-    upload,
-    input: NewArea,
+    upload: importUpload,
+    input: BoundaryUpload.extend({ timezone: NewArea.shape.timezone.optional() }),
     output: BoundaryPreview,
   },
   createArea: {
@@ -110,14 +111,14 @@ export const areaAdminEndpoints = {
     method: 'POST',
     path: '/v1/staff/areas',
     summary: 'Add an area from a GeoJSON file, under a name that no other has',
-    upload,
+    upload: importUpload,
     input: NewArea,
   },
   replaceAreaBoundary: {
     ...change,
     path: '/v1/staff/areas/:areaId/boundary',
     summary: 'Replace an area’s boundary with a GeoJSON file’s',
-    upload,
+    upload: importUpload,
     input: AreaAsSeen.extend(BoundaryUpload.shape),
   },
   setAreaHours: {
@@ -156,7 +157,7 @@ export const areaAdminEndpoints = {
     path: '/v1/staff/place-previews',
     summary: 'What importing a file of places would do. Stores nothing',
     access: STAFF,
-    upload,
+    upload: importUpload,
     input: PlacesUpload,
     output: PlacesPreview,
   },
@@ -166,7 +167,7 @@ export const areaAdminEndpoints = {
     path: '/v1/staff/places',
     summary: 'Add a file’s places to the areas that they lie in',
     access: STAFF,
-    upload,
+    upload: importUpload,
     input: PlacesUpload,
     output: PlaceCounts.extend({ added: z.int(), replaced: z.int() }),
   },

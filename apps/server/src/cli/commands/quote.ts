@@ -1,5 +1,5 @@
 import { DraftInput, isRefusal, Point } from '@errand/contract';
-import { type LatLng, MAX_MINUTES, MAX_STOPS, MINUTES_STEP, priceErrand, routeKm } from '@errand/domain';
+import { type LatLng, MAX_MINUTES, MAX_STOPS, MINUTES_STEP, parsePosition, priceErrand, routeKm } from '@errand/domain';
 import { parseInstant } from '@errand/domain/schedule';
 import { describeError, formatKm, formatMoney } from '@errand/messages';
 import type { Command } from 'commander';
@@ -17,8 +17,7 @@ interface Options {
 }
 
 function readStop(text: string): LatLng {
-  const [, lat, lng] = /^\s*([-+]?[\d.]+)\s*[,;\s]\s*([-+]?[\d.]+)\s*$/.exec(text) ?? [];
-  const stop = Point.safeParse({ lat: Number(lat), lng: Number(lng) }).data;
+  const stop = Point.safeParse(parsePosition(text)).data;
   if (stop) return stop;
   throw refuseCommand(
     'invalid_stop',

@@ -1,7 +1,7 @@
 import { isCurrency, isTimeZone, parseHours } from '@errand/domain';
 import { getAllTimezones } from 'countries-and-timezones';
 import type { Db } from '../../db/database';
-import { shapeArea } from './area-shape';
+import { type AreaShape, shapeArea } from './area-shape';
 import type { ImportFile } from './import-file';
 import { importRefusal } from './import-refusal';
 import { type FeatureProperty, readPolygons } from './read-polygons';
@@ -20,7 +20,9 @@ export interface AreaImportOptions {
   confirmRates?: boolean;
 }
 
-export interface AreaPreview extends AreaToStore {
+export interface BoundaryPreview extends AreaShape {
+  polygons: number;
+  warnings: string[];
   properties: FeatureProperty[];
 }
 
@@ -32,16 +34,31 @@ export async function importArea(db: Db, file: ImportFile, options: AreaImportOp
 }
 
 /** Checks everything that `importArea` checks and gives the shape that it would store, without a database. */
-export function previewArea(file: ImportFile, options: AreaImportOptions): AreaPreview {
-  const settings = checkSettings(options);
+export function previewArea(file: ImportFile, options: AreaImportOptions): AreaToStore {
+  return { ...checkSettings(options), ...previewBoundary(file, options) };
+}
+
+/** The part of that which concerns the file. */
+export function previewBoundary(file: ImportFile, options: { timezone?: string; where?: string }): BoundaryPreview {
   const { polygons, featuresSkipped, properties } = readPolygons(file, options.where);
   const shape = shapeArea(polygons);
   if (!shape) throw importRefusal('no_polygons', `The polygons of ${file.name} enclose no ground.`);
   const warnings = [
-    checkAgainstZone(shape.centre, settings.timezone),
+    options.timezone === undefined ? null : checkAgainstZone(shape.centre, checkTimezone(options.timezone)),
     featuresSkipped > 0 ? `Features with no polygon were left out: ${featuresSkipped}.` : null,
   ].filter((warning) => warning !== null);
-  return { ...settings, ...shape, polygons: polygons.length, warnings, properties };
+  return { ...shape, polygons: polygons.length, warnings, properties };
+}
+
+function checkTimezone(typed: string): string {
+  // Abbreviations and offsets pass for zones, but "IST" is three of them and "+01:00" knows no summer time.
+  const zoneKey = typed.trim().toLowerCase();
+  const timezone =
+    Object.keys(getAllTimezones({ deprecated: true })).find((zone) => zone.toLowerCase() === zoneKey) ?? typed.trim();
+  if (!isTimeZone(timezone) || !/\/|^UTC$/i.test(timezone)) {
+    throw importRefusal('invalid_option', `Unknown time zone "${timezone}". Use an IANA name, such as Asia/Kolkata.`);
+  }
+  return timezone;
 }
 
 function checkSettings(options: AreaImportOptions): AreaSettings {
@@ -52,14 +69,7 @@ function checkSettings(options: AreaImportOptions): AreaSettings {
   if (name === '' || name.length > MAX_NAME_LENGTH) {
     throw importRefusal('invalid_option', `An area needs a name of 1 to ${MAX_NAME_LENGTH} characters.`);
   }
-  // Abbreviations and offsets pass for zones, but "IST" is three of them and "+01:00" knows no summer time.
-  const zoneKey = options.timezone.trim().toLowerCase();
-  const timezone =
-    Object.keys(getAllTimezones({ deprecated: true })).find((zone) => zone.toLowerCase() === zoneKey) ??
-    options.timezone.trim();
-  if (!isTimeZone(timezone) || !/\/|^UTC$/i.test(timezone)) {
-    throw importRefusal('invalid_option', `Unknown time zone "${timezone}". Use an IANA name, such as Asia/Kolkata.`);
-  }
+  const timezone = checkTimezone(options.timezone);
   const currency = options.currency.trim().toUpperCase();
   if (!isCurrency(currency)) {
     throw importRefusal('invalid_option', `Unknown currency "${options.currency}". Use an ISO 4217 code, such as INR.`);

@@ -1,9 +1,9 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { isRefusal, type Refusal } from '@errand/contract';
-import { previewArea } from './import-area';
+import { previewArea, previewBoundary } from './import-area';
 import { examinePlaces } from './import-places';
 
-const jobs = { previewArea, examinePlaces };
+const jobs = { previewArea, previewBoundary, examinePlaces };
 
 export type Jobs = typeof jobs;
 export type JobReply<Result> = { result: Result } | { refusal: Pick<Refusal, 'code' | 'details'> };

@@ -3,13 +3,12 @@ import type { Db } from '../../db/database';
 import { preparedCommand, type Route, route } from '../../transport/route';
 import { changeGeography, loadBoundaries } from './area-locator';
 import { replyArea } from './area-view';
-import type { AreaPreview } from './import-area';
 import { type ExaminedPlaces, SAMPLE_SIZE, splitColumnNames, storeExaminedPlaces } from './import-places';
 import { offThread } from './off-thread';
 import { lockAreaAsSeen } from './settings-routes';
-import { findAreaNamed, storeArea } from './store-area';
+import { type AreaToStore, findAreaNamed, storeArea } from './store-area';
 
-function readBoundary(input: ParsedInputOf<'createArea'>): Promise<AreaPreview> {
+function readBoundary(input: ParsedInputOf<'createArea'>): Promise<AreaToStore> {
   const { fileName, bytes, areaName: name, timezone, currency, where } = input;
   return offThread('previewArea', { name: fileName, bytes }, { name, timezone, currency, where });
 }
@@ -22,7 +21,12 @@ async function readPlaces(db: Db, input: ParsedInputOf<'importPlaces'>): Promise
 
 export const areaUploadRoutes: Route[] = [
   route('previewBoundary', async (_services, { input }) => {
-    const { centre, outline, sizeKm2, polygons, warnings, properties } = await readBoundary(input);
+    const { fileName: name, bytes, ...options } = input;
+    const { centre, outline, sizeKm2, polygons, warnings, properties } = await offThread(
+      'previewBoundary',
+      { name, bytes },
+      options,
+    );
     return { centre, outline: outline.coordinates, sizeKm2, polygons, warnings, properties };
   }),
 

@@ -1,8 +1,27 @@
+import { areas } from './areas';
+import { board } from './board';
+import { audit, dashboard, flags } from './oversight';
+import { partners } from './partners';
+import { payouts } from './payouts';
+import { reviews } from './reviews';
 import { alert, common, nav, shell, signIn, tasks } from './shell';
+import { intervene, moneyMoves, request, taskFile } from './task';
 
 export const en = {
   alert,
+  areas,
+  board,
+  intervene,
+  moneyMoves,
+  request,
+  reviews,
+  taskFile,
+  audit,
   common,
+  dashboard,
+  flags,
+  partners,
+  payouts,
   nav,
   shell,
   signIn,
