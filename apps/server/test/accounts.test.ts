@@ -97,7 +97,10 @@ describe('a token', () => {
 test('the second identifier is added by proving it, unless it is someone else’s', async () => {
   const [person] = [await world.customer(), await world.customer({ identifier: '+919876543211' })];
   const add = async (identifier) =>
-    person.api.addIdentifier({ identifier, code: (await person.api.requestCode({ identifier })).demoCode });
+    person.api.addIdentifier({
+      identifier,
+      code: (await person.api.requestCode({ identifier, purpose: 'add_identifier' })).demoCode,
+    });
   expect([await refusal(add('98765 43211')), await refusal(add('other@example.org'))]).toEqual([
     'identifier_taken',
     'identifier_already_set',

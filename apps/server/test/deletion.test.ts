@@ -31,7 +31,10 @@ test('deleting an account leaves nothing personal in any table or file, and the 
   const [partner, staff] = [await world.partner(), await world.staff()];
   const { api } = customer;
   const email = { identifier: 'private@example.org' };
-  await api.addIdentifier({ ...email, code: (await api.requestCode(email)).demoCode });
+  await api.addIdentifier({
+    ...email,
+    code: (await api.requestCode({ ...email, purpose: 'add_identifier' })).demoCode,
+  });
   const memberId = crypto.randomUUID();
   await api.saveFamilyMember({ memberId, name: 'Private Father', relation: 'Private relation', phone: '98765 43211' });
   await api.applyAsPartner({

@@ -16,6 +16,8 @@ import type { Session } from './session';
 export interface CallOptions {
   /** Pass the same key to repeat an intent whose reply was lost. By default each call is a new intent. */
   idempotencyKey?: string;
+  /** In place of the session's. */
+  token?: string | null;
 }
 
 type Arguments<Name extends EndpointName> =
@@ -26,7 +28,7 @@ type Arguments<Name extends EndpointName> =
 /** One function per endpoint of the contract. Each throws a Refusal, with the code `offline` when nothing answered. */
 export type Api = { [Name in EndpointName]: (...args: Arguments<Name>) => Promise<OutputOf<Name>> };
 
-export interface HttpRequest {
+export interface HttpRequest extends Pick<CallOptions, 'token'> {
   method: string;
   path: string;
   headers?: Record<string, string>;
@@ -58,8 +60,8 @@ async function readReply(response: Response, download: string | undefined): Prom
 }
 
 export function createSend(options: HttpOptions, session: Session): Send {
-  async function sendOnce({ path, headers, download, timeoutMs = TIMEOUT_MS, ...init }: HttpRequest): Promise<unknown> {
-    const { token } = session;
+  async function sendOnce(request: HttpRequest): Promise<unknown> {
+    const { path, headers, download, timeoutMs = TIMEOUT_MS, token = session.token, ...init } = request;
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(), timeoutMs);
     const { response, reply } = await (options.fetch ?? fetch)(options.baseUrl + path, {
@@ -125,10 +127,21 @@ function toRequest(endpoint: Endpoint, input: Record<string, unknown>, idempoten
 }
 
 export function createApi({ newId }: HttpOptions, send: Send): Api {
+  let askerKey: string | undefined;
+  /** Ties one-time codes to this client, so that a code seen over a shoulder works nowhere else. */
+  function withAskerKey(endpoint: Endpoint, input: Record<string, unknown>): Record<string, unknown> {
+    if (!('askerKey' in endpoint.input.shape)) return input;
+    askerKey ??= newId();
+    return { askerKey, ...input };
+  }
+
   const callers = Object.entries(endpoints).map(([name, endpoint]) => [
     name,
     async (input: Record<string, unknown> = {}, options: CallOptions = {}) =>
-      send(toRequest(endpoint, input, () => options.idempotencyKey ?? newId())),
+      send({
+        ...toRequest(endpoint, withAskerKey(endpoint, input), () => options.idempotencyKey ?? newId()),
+        token: options.token,
+      }),
   ]);
   return Object.fromEntries(callers) as Api;
 }

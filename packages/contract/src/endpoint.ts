@@ -21,6 +21,8 @@ export interface Endpoint {
   upload?: { maxBytes: number; tooLarge(): Refusal };
   /** The reply is bytes of this media type, and not JSON. */
   download?: string;
+  /** What a download is saved as. */
+  fileName?: string;
   input: z.ZodObject;
   output: z.ZodType;
 }

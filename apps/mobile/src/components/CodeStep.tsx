@@ -27,7 +27,8 @@ function ResendButton({ busy, onPress }: { busy: boolean; onPress: () => void })
 }
 
 interface Props {
-  method: SignInMethod;
+  /** Left out where the number or address cannot be changed. */
+  method?: SignInMethod;
   sent: OutputOf<'requestCode'>;
   /** The command that takes the code. */
   proof: { isPending: boolean; error: Error | null; reset: () => void };
@@ -75,7 +76,7 @@ export function CodeStep({ method, sent, proof, onCode, onChangeIdentifier, Fail
   const isWrong = isRefusal(proof.error, 'sign_in_code_wrong', 'sign_in_locked');
   useEffect(() => void (isWrong && setCode('')), [isWrong]);
   const shortError = isShort ? t('signIn.code.incomplete') : null;
-  const askAgain = (): void => resend.mutate({ identifier });
+  const askAgain = (): void => resend.mutate({ identifier, purpose: sent.purpose });
 
   return (
     <Screen
@@ -111,7 +112,9 @@ export function CodeStep({ method, sent, proof, onCode, onChangeIdentifier, Fail
       ) : null}
       <Column gap="none">
         <ResendButton key={latest.count} busy={resend.isPending} onPress={askAgain} />
-        <Button label={t(`signIn.code.change.${method}`)} variant="plain" compact onPress={onChangeIdentifier} />
+        {method ? (
+          <Button label={t(`signIn.code.change.${method}`)} variant="plain" compact onPress={onChangeIdentifier} />
+        ) : null}
       </Column>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { endpoints, isRefusal, type OutputOf } from '@errand/contract';
+import { type CodePurpose, endpoints, isRefusal, type OutputOf } from '@errand/contract';
 import { t } from '@errand/messages';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
@@ -25,7 +25,7 @@ export interface CodeRequest {
 }
 
 /** The first half of proving a phone or e-mail address: typing it and asking for a code. */
-export function useCodeRequest(): CodeRequest {
+export function useCodeRequest(purpose: CodePurpose = 'sign_in'): CodeRequest {
   const form = useForm({ resolver: zodResolver(Typed), defaultValues: { identifier: '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'identifier' });
   const country = useCountryChoice();
@@ -33,7 +33,7 @@ export function useCodeRequest(): CodeRequest {
   const command = useCommand('requestCode', {
     onError: (error) => isAboutField(error) && form.setError('identifier', { type: 'server' }),
   });
-  const submit = form.handleSubmit(({ identifier }) => command.mutate({ identifier, country: country[0] }));
+  const submit = form.handleSubmit(({ identifier }) => command.mutate({ identifier, country: country[0], purpose }));
   return {
     field,
     country,

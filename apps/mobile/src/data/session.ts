@@ -48,6 +48,15 @@ export async function startSession(session: StoredSession): Promise<void> {
   await open(session);
 }
 
+/** After signing in again to the same account: the new token takes over, and the old one is ended. */
+export async function renewSession(session: StoredSession): Promise<void> {
+  await tokenStore.write(JSON.stringify(session));
+  const oldToken = client.session.token;
+  client.session.token = session.token;
+  client.live.link.start();
+  await client.api.signOut({}, { token: oldToken }).catch(() => {});
+}
+
 /** After the server has replied with a newer state of the signed-in account. */
 export function updateAccount(account: Account): void {
   const { token } = client.session;

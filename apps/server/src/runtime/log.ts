@@ -1,12 +1,19 @@
-import { type Logger, type LoggerOptions, pino } from 'pino';
+import { type DestinationStream, type Logger, type LoggerOptions, pino } from 'pino';
 import { DatabaseUnavailable } from '../db/unavailable';
 
 const OUTAGE_LINE_EVERY_MS = 30_000;
 
+/** A message can quote a row, a request or an address, so it stops at a quote or bracket, and loses words with a digit or @. */
+function withoutValues(message: string): string {
+  return message.replace(/(?<!\w)["'`“<({[].*/s, '…').replace(/\S+/g, (word) => (/[\d@]/.test(word) ? '…' : word));
+}
+
 /** Drivers hang the failing row or address on their errors, so only these fields are logged. */
 function serializeError(error: unknown): object {
-  if (!(error instanceof Error)) return { message: String(error) };
-  return { type: error.name, code: (error as NodeJS.ErrnoException).code, stack: error.stack };
+  if (!(error instanceof Error)) return { message: withoutValues(String(error)) };
+  const { name: type, message, stack = '', code, constraint } = error as Error & { code?: string; constraint?: string };
+  const frames = stack.replace(message, '').match(/^ +at .*/gm);
+  return { type, code, constraint, message: withoutValues(message), stack: frames?.join('\n') };
 }
 
 /** With the database away every request and job fails alike, and one line stands for them all. */
@@ -24,6 +31,6 @@ function quietenOutages(): LoggerOptions['hooks'] {
 }
 
 /** To standard error, which leaves standard output to `--json`. */
-export function createLog(level: string): Logger {
-  return pino({ level, hooks: quietenOutages(), serializers: { err: serializeError } }, process.stderr);
+export function createLog(level: string, destination: DestinationStream = process.stderr): Logger {
+  return pino({ level, hooks: quietenOutages(), serializers: { err: serializeError } }, destination);
 }

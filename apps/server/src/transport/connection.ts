@@ -5,9 +5,14 @@ import { Subscription } from '../events/subscription';
 import { topics } from '../providers/bus';
 import type { Actor } from '../runtime/actor';
 import type { Services } from '../runtime/services';
+import { localCapacity } from './limits';
+import { LOOPBACK } from './network';
 import { type ActorState, type Authenticate, recheckActors } from './sessions';
 
 const HELLO_TIMEOUT_MS = 15_000;
+/** A phone is in this state for one round trip, so even a carrier's shared address seldom has many. */
+export const MAX_UNGREETED_PER_NETWORK = 200;
+export const MAX_SOCKETS_PER_ACCOUNT = 50;
 const MAX_SUBSCRIPTIONS = 200;
 const MAX_FRAMES_PER_BEAT = 1000;
 /** A reader this far behind is cut off, and resumes by number. */
@@ -19,6 +24,13 @@ export interface LiveContext {
   services: Services;
   channels: Channels;
   authenticate: Authenticate;
+}
+
+/** A socket takes one of its network's seats until it has said hello, and then one of its account's. */
+type Seats = Record<'ofNetwork' | 'ofAccount', ReturnType<typeof localCapacity>>;
+
+export function createSeats(): Seats {
+  return { ofNetwork: localCapacity(MAX_UNGREETED_PER_NETWORK), ofAccount: localCapacity(MAX_SOCKETS_PER_ACCOUNT) };
 }
 
 function parseFrame(text: string): ClientFrame | undefined {
@@ -36,18 +48,28 @@ export class Connection {
   private framesThisBeat = 0;
   private isAlive = true;
   private hasGreeted = false;
+  private leaveSeat: (() => void) | null;
   private stopWatchingSession?: () => void;
   private readonly helloTimer = setTimeout(() => this.socket.terminate(), HELLO_TIMEOUT_MS);
 
   constructor(
     private readonly context: LiveContext,
     private readonly socket: WebSocket,
+    private readonly seats: Seats,
+    network: string,
   ) {
+    this.leaveSeat = seats.ofNetwork(network, network === LOOPBACK ? 0 : 1);
+    if (!this.leaveSeat) socket.terminate();
     socket.on('message', (data) => this.receive(data.toString()));
+    // The library answers each ping by itself, and those answers would pile up unread.
+    socket.on('ping', () => ++this.framesThisBeat > MAX_FRAMES_PER_BEAT && socket.terminate());
     socket.on('pong', () => {
       this.isAlive = true;
     });
-    socket.on('close', () => this.release());
+    socket.on('close', () => {
+      this.release();
+      this.leaveSeat?.();
+    });
   }
 
   /** Drops a link that has been silent since the last beat, as a dead mobile link never closes by itself. */
@@ -88,6 +110,10 @@ export class Connection {
     try {
       const actor = await authenticate(token);
       if (this.socket.readyState !== this.socket.OPEN) return;
+      const leaveAccountSeat = this.seats.ofAccount(actor.userId);
+      if (!leaveAccountSeat) return this.close(CLOSE_TRY_AGAIN, 'Too many sockets');
+      this.leaveSeat?.();
+      this.leaveSeat = leaveAccountSeat;
       clearTimeout(this.helloTimer);
       this.actor = actor;
       this.stopWatchingSession = services.bus.listen(

@@ -2,14 +2,24 @@ import { type Endpoint, endpoints, openApiDocument, Refusal, SERVER_TIME_HEADER 
 import Fastify, { errorCodes, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import { version } from '../../package.json';
+import type { Actor } from '../runtime/actor';
 import type { Services } from '../runtime/services';
 import type { Gate } from './gate';
+import { DATA_HEADERS, guardRequests } from './guard';
 import { parseInput, sendProblem, toRefusal } from './problems';
 import type { Route } from './route';
 
 /** The largest real body, a booking with five stops in a three-byte script, is under 20 KB. */
 const MAX_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
+/** A body can take minutes to arrive, in which its sender may have been signed out. */
+const ADMISSION_LIFE_MS = 500;
+const ADMISSION = 'admission';
+
+interface Admission {
+  actor: Actor | null;
+  atMs: number;
+}
 
 function addRoute(app: FastifyInstance, services: Services, gate: Gate, { name, handle }: Route): void {
   const endpoint: Endpoint = endpoints[name];
@@ -17,9 +27,17 @@ function addRoute(app: FastifyInstance, services: Services, gate: Gate, { name, 
     method: endpoint.method,
     url: endpoint.path,
     bodyLimit: endpoint.upload?.maxBytes,
+    // Before the body is read, so that a stranger's is never parsed, and a malformed one is counted too.
+    async onRequest(request, reply) {
+      reply.header(SERVER_TIME_HEADER, services.clock.now().getTime());
+      const actor = await gate.admit(request, endpoint.access);
+      if (endpoint.upload) gate.reserveUpload(request, reply, actor, endpoint.upload.maxBytes);
+      request.setDecorator<Admission>(ADMISSION, { actor, atMs: performance.now() });
+    },
     async handler(request, reply) {
-      reply.header('cache-control', 'no-store').header(SERVER_TIME_HEADER, services.clock.now().getTime());
-      const actor = await gate(request, endpoint.access);
+      const admitted = request.getDecorator<Admission>(ADMISSION);
+      const isStale = performance.now() - admitted.atMs > ADMISSION_LIFE_MS;
+      const actor = isStale ? await gate.admit(request, endpoint.access) : admitted.actor;
       const body = endpoint.upload
         ? { ...(request.query as object), bytes: request.body ?? new Uint8Array() }
         : request.body;
@@ -30,19 +48,19 @@ function addRoute(app: FastifyInstance, services: Services, gate: Gate, { name, 
       });
       const idempotencyKey = request.headers['idempotency-key']?.toString();
       const output = await handle(services, { input, actor, ip: request.ip, idempotencyKey });
-      if (endpoint.download) reply.type(endpoint.download).header('x-content-type-options', 'nosniff');
+      if (endpoint.download)
+        reply.type(endpoint.download).header('content-disposition', `attachment; filename="${endpoint.fileName}"`);
       return output;
     },
   });
 }
 
-/** In its own scope, the body is bytes whatever type it claims, and is read only once the caller has passed the gate. */
+/** In its own scope, the body is bytes whatever type it claims. */
 function addUploadRoute(app: FastifyInstance, services: Services, gate: Gate, route: Route): void {
-  const { access, upload }: Endpoint = endpoints[route.name];
+  const { upload }: Endpoint = endpoints[route.name];
   void app.register(async (scope) => {
     scope.removeAllContentTypeParsers();
     scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
-    scope.addHook('onRequest', async (request) => void (await gate(request, access)));
     scope.setErrorHandler((error) => {
       throw upload && error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE ? upload.tooLarge() : error;
     });
@@ -56,8 +74,12 @@ export function createHttpServer(services: Services, gate: Gate, routes: Route[]
     requestTimeout: REQUEST_TIMEOUT_MS,
     // Draining answers with a problem of our own.
     return503OnClosing: false,
+    frameworkErrors: (error, _request, reply) =>
+      sendProblem(reply.headers(DATA_HEADERS), toRefusal(error, services.log)),
     trustProxy: (_address, hop) => hop < services.settings.proxyHops,
   });
+  app.decorateRequest(ADMISSION, null).removeContentTypeParser('text/plain');
+  guardRequests(app, services.settings, gate);
   app.setErrorHandler((error, _request, reply) => sendProblem(reply, toRefusal(error, services.log)));
 
   const unserved = Object.keys(endpoints).filter((name) => !routes.some((route) => route.name === name));

@@ -3,17 +3,36 @@ import websocket from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 import { recheckSubscriptions } from '../events/subscription';
 import { type Repeater, repeat } from '../runtime/repeater';
-import { Connection, type LiveContext } from './connection';
+import type { Services } from '../runtime/services';
+import { Connection, createSeats, type LiveContext } from './connection';
+import { networkOf } from './network';
 import { recheckActors } from './sessions';
 
 const MAX_FRAME_BYTES = 4096;
 const BEAT_MS = 30_000;
 const RECHECK_MS = 10_000;
 
+export async function recheckConnections(services: Services, connections: Iterable<Connection>): Promise<void> {
+  const signedIn = [...connections].flatMap((connection) =>
+    connection.actor ? [{ connection, actor: connection.actor }] : [],
+  );
+  if (signedIn.length === 0) return;
+  const stateOf = await recheckActors(
+    services,
+    signedIn.map(({ actor }) => actor),
+  );
+  for (const { connection, actor } of signedIn) connection.closeUnlessSame(stateOf(actor));
+  await recheckSubscriptions(
+    services,
+    signedIn.flatMap(({ connection }) => [...connection.subscriptions.values()]),
+  );
+}
+
 /** Serves the socket. The repeater it returns rechecks every token and channel, in case the bus lost a hint. */
 export async function serveLive(app: FastifyInstance, context: LiveContext): Promise<Repeater> {
   const { services } = context;
   const connections = new Set<Connection>();
+  const seats = createSeats();
 
   await app.register(websocket, {
     options: { maxPayload: MAX_FRAME_BYTES },
@@ -22,29 +41,13 @@ export async function serveLive(app: FastifyInstance, context: LiveContext): Pro
       for (const socket of app.websocketServer.clients) socket.terminate();
     },
   });
-  app.get(LIVE_PATH, { websocket: true }, (socket) => {
-    const connection = new Connection(context, socket);
+  app.get(LIVE_PATH, { websocket: true }, (socket, request) => {
+    const connection = new Connection(context, socket, seats, networkOf(request.ip));
     connections.add(connection);
     socket.on('close', () => connections.delete(connection));
   });
 
-  async function recheck(): Promise<void> {
-    const signedIn = [...connections].flatMap((connection) =>
-      connection.actor ? [{ connection, actor: connection.actor }] : [],
-    );
-    if (signedIn.length === 0) return;
-    const stateOf = await recheckActors(
-      services,
-      signedIn.map(({ actor }) => actor),
-    );
-    for (const { connection, actor } of signedIn) connection.closeUnlessSame(stateOf(actor));
-    await recheckSubscriptions(
-      services,
-      signedIn.flatMap(({ connection }) => [...connection.subscriptions.values()]),
-    );
-  }
-
-  const rechecking = repeat(recheck, RECHECK_MS, services.log);
+  const rechecking = repeat(() => recheckConnections(services, connections), RECHECK_MS, services.log);
   const beating = setInterval(() => {
     for (const connection of connections) connection.beat();
   }, BEAT_MS);

@@ -1,5 +1,5 @@
 import { Refusal } from '@errand/contract';
-import { addMs, DAY_MS, type Role } from '@errand/domain';
+import { addMs, type Role } from '@errand/domain';
 import { jwtVerify, SignJWT } from 'jose';
 import { CompiledQuery } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -8,19 +8,35 @@ import type { Work } from '../events/work';
 import { topics } from '../providers/bus';
 import type { Actor } from '../runtime/actor';
 import type { Services } from '../runtime/services';
+import { expiryOf, sessionLife } from './session-life';
 
-const SESSION_MS = 90 * DAY_MS;
+const MAX_SESSIONS_PER_ACCOUNT = 20;
+const TOKEN_TYPE = 'at+jwt';
 const AUDIENCE = 'errand-booking';
 
 function signingKey({ settings }: Services): Uint8Array {
   return Buffer.from(settings.secret);
 }
 
-export async function startSession({ tx, now, random }: Work, userId: string): Promise<string> {
+/** Past the most that an account may have, the one longest unused makes way. */
+export async function startSession(work: Work, userId: string): Promise<string> {
+  const { tx, now, random, settings } = work;
+  const surplus = await tx
+    .selectFrom('sessions')
+    .select('id')
+    .where('user_id', '=', userId)
+    .orderBy('used_at', 'desc')
+    .orderBy('id')
+    .offset(MAX_SESSIONS_PER_ACCOUNT - 1)
+    .execute();
+  for (const session of surplus) await endSessions(work, userId, session.id);
+
+  const { role } = await tx.selectFrom('users').select('role').where('id', '=', userId).executeTakeFirstOrThrow();
   const id = random.id();
+  const expiresAt = expiryOf(sessionLife(settings, role), now, now);
   await tx
     .insertInto('sessions')
-    .values({ id, user_id: userId, expires_at: addMs(now, SESSION_MS) })
+    .values({ id, user_id: userId, created_at: now, used_at: now, expires_at: expiresAt })
     .execute();
   return id;
 }
@@ -36,14 +52,14 @@ export async function issueToken(services: Services, sessionId: string): Promise
   const session = await services.db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')
-    .select(['auth_subject', 'expires_at'])
+    .select(['auth_subject', 'role', 'sessions.created_at'])
     .where('sessions.id', '=', sessionId)
     .executeTakeFirstOrThrow(() => new Refusal('unauthenticated'));
   return new SignJWT({ sid: sessionId })
-    .setProtectedHeader({ alg: 'HS256' })
+    .setProtectedHeader({ alg: 'HS256', typ: TOKEN_TYPE })
     .setSubject(session.auth_subject)
     .setAudience(AUDIENCE)
-    .setExpirationTime(session.expires_at)
+    .setExpirationTime(addMs(session.created_at, sessionLife(services.settings, session.role).longestMs))
     .sign(signingKey(services));
 }
 
@@ -52,8 +68,26 @@ interface Claims {
   sid: string;
 }
 
+interface SessionInUse {
+  id: string;
+  role: Role;
+  created_at: Date;
+  used_at: Date;
+}
+
+async function noteUse({ db, clock, settings }: Services, session: SessionInUse): Promise<void> {
+  const now = clock.now();
+  const life = sessionLife(settings, session.role);
+  if (now < addMs(session.used_at, life.noteUseEveryMs)) return;
+  await db
+    .updateTable('sessions')
+    .set({ used_at: now, expires_at: expiryOf(life, session.created_at, now) })
+    .where('id', '=', session.id)
+    .execute();
+}
+
 const SELECT_SESSION = `
-  select u.id as "userId", u.role from sessions s join users u on u.id = s.user_id
+  select s.id, s.user_id, u.role, s.created_at, s.used_at from sessions s join users u on u.id = s.user_id
   where s.id = $1 and u.auth_subject = $2 and s.expires_at > $3`;
 
 export type Authenticate = (token: string | undefined) => Promise<Actor>;
@@ -63,7 +97,7 @@ export function authenticator(services: Services): Authenticate {
   const verified = new LRUCache<string, Claims>({ max: 50_000 });
 
   async function verify(token: string): Promise<Claims> {
-    const options = { algorithms: ['HS256'], audience: AUDIENCE, currentDate: services.clock.now() };
+    const options = { algorithms: ['HS256'], typ: TOKEN_TYPE, audience: AUDIENCE, currentDate: services.clock.now() };
     const { payload } = await jwtVerify<Claims>(token, signingKey(services), options).catch(() => {
       throw new Refusal('unauthenticated');
     });
@@ -74,23 +108,27 @@ export function authenticator(services: Services): Authenticate {
   return async (token = '') => {
     const { sid, sub } = verified.get(token) ?? (await verify(token));
     const query = CompiledQuery.raw(SELECT_SESSION, [sid, sub, services.clock.now()]);
-    const [user] = (await services.db.executeQuery<{ userId: string; role: Role }>(query)).rows;
-    if (!user) throw new Refusal('unauthenticated');
-    return { userId: user.userId, role: user.role, sessionId: sid };
+    const [session] = (await services.db.executeQuery<SessionInUse & { user_id: string }>(query)).rows;
+    if (!session) throw new Refusal('unauthenticated');
+    await noteUse(services, session);
+    return { userId: session.user_id, role: session.role, sessionId: sid };
   };
 }
 
 export type ActorState = 'same' | 'changed' | 'gone';
 
 /** Gives a test of whether an actor is as they signed in: their session still good, and their role the same. */
-export async function recheckActors({ db, clock }: Services, actors: Actor[]): Promise<(actor: Actor) => ActorState> {
+export async function recheckActors(services: Services, actors: Actor[]): Promise<(actor: Actor) => ActorState> {
+  const { db, clock } = services;
   const sessions = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')
-    .select(['sessions.id', 'role'])
+    .select(['sessions.id', 'role', 'sessions.created_at', 'used_at'])
     .where('sessions.id', '=', anyOf(actors.map(({ sessionId }) => sessionId)))
     .where('expires_at', '>', clock.now())
     .execute();
+  // A partner who waits for offers uses only the socket. A console left open is not in use.
+  for (const session of sessions) if (session.role !== 'staff') await noteUse(services, session);
   const roles = new Map(sessions.map(({ id, role }) => [id, role]));
   return ({ sessionId, role }) => (!roles.has(sessionId) ? 'gone' : roles.get(sessionId) === role ? 'same' : 'changed');
 }

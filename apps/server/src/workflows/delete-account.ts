@@ -55,6 +55,11 @@ async function deleteAccount(work: Work, userId: string): Promise<void> {
   await anonymiseTasks(work, taskIds);
   await tx.deleteFrom('partner_applications').where('user_id', '=', userId).execute();
   await tx.updateTable('audit_log').set({ reason: null }).where('partner_id', '=', userId).execute();
+  await tx
+    .updateTable('audit_log')
+    .set({ reason: null })
+    .where(sql<boolean>`details ->> 'userId' = ${userId}`)
+    .execute();
   await erasePhotos(work, userId, await eraseChats(work, taskIds));
 
   await tx.deleteFrom('family_members').where('owner_id', '=', userId).execute();

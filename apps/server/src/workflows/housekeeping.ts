@@ -11,7 +11,7 @@ export async function keepHouse(services: Services): Promise<void> {
   const now = services.clock.now();
   await db.deleteFrom('sessions').where('expires_at', '<', now).execute();
   await db.deleteFrom('rate_limits').where('resets_at', '<', now).execute();
-  await db.deleteFrom('sign_in_codes').where('expires_at', '<', addMs(now, -DAY_MS)).execute();
+  await db.deleteFrom('sign_in_codes').where('expires_at', '<', now).execute();
   await db.deleteFrom('idempotency_keys').where('created_at', '<', addMs(now, -IDEMPOTENCY_KEY_LIFE_MS)).execute();
   await prunePhotos(services);
 }

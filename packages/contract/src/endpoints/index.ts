@@ -63,8 +63,9 @@ export const endpoints = {
 
 export type Endpoints = typeof endpoints;
 export type EndpointName = keyof Endpoints;
-/** What a caller passes. */
-export type InputOf<Name extends EndpointName> = z.input<Endpoints[Name]['input']>;
+/** What a caller passes. The client adds `askerKey` by itself. */
+export type InputOf<Name extends EndpointName> = WithoutAskerKey<z.input<Endpoints[Name]['input']>>;
+type WithoutAskerKey<Input> = Input extends { askerKey: string } ? Omit<Input, 'askerKey'> : Input;
 /** What a handler gets: checked, trimmed and with defaults filled in. */
 export type ParsedInputOf<Name extends EndpointName> = z.output<Endpoints[Name]['input']>;
 export type OutputOf<Name extends EndpointName> = z.output<Endpoints[Name]['output']>;

@@ -85,6 +85,7 @@ export const payoutEndpoints = {
     summary: 'A run as CSV, in which no cell can be read as a formula',
     access: STAFF,
     download: 'text/csv; charset=utf-8',
+    fileName: 'payouts.csv',
     input: RunRef,
     output: z.custom<Uint8Array>(),
   },

@@ -41,6 +41,7 @@ export const photoEndpoints = {
       'A photo, for its owner, staff, the two people of a task or chat that has it, and the customers of a partner whose portrait it is',
     access: SIGNED_IN,
     download: 'image/jpeg',
+    fileName: 'photo.jpg',
     input: z.object({ photoId: Id, size: z.enum(['full', 'thumbnail']).default('full') }),
     output: Bytes,
   },

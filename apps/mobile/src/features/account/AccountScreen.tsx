@@ -72,6 +72,7 @@ export function AccountScreen(): ReactNode {
       </Column>
       <Divider />
       <Column gap="none">
+        <ListRow icon="shield-check" title={t('account.devices')} onPress={() => router.push('/devices')} />
         <SignOutRow />
         {isCustomer ? <DeleteAccountRow /> : null}
       </Column>

@@ -50,17 +50,17 @@ create index partner_positions_nearest on partner_positions using gist (mercator
 create table sessions (
   id uuid primary key,
   user_id uuid not null references users,
+  created_at timestamptz not null,
+  used_at timestamptz not null,
   expires_at timestamptz not null
 );
 create index sessions_user on sessions (user_id);
 create index sessions_expiry on sessions (expires_at);
 
 create table sign_in_codes (
-  identifier_hash text primary key,
-  code_hash text,
-  expires_at timestamptz not null,
-  failures integer not null default 0,
-  last_failure_at timestamptz
+  request_hash text primary key,
+  code_hash text not null,
+  expires_at timestamptz not null
 );
 
 create table rate_limits (

@@ -30,15 +30,8 @@ export interface AccountTables {
   };
   partner_positions: { partner_id: string; lat: number; lng: number; seen_at: Date };
   /** A token is good while its row is here. */
-  sessions: { id: string; user_id: string; expires_at: Date };
-  sign_in_codes: {
-    identifier_hash: string;
-    /** Null once used. */
-    code_hash: string | null;
-    expires_at: Date;
-    failures: Generated<number>;
-    last_failure_at: Date | null;
-  };
+  sessions: { id: string; user_id: string; created_at: Date; used_at: Date; expires_at: Date };
+  sign_in_codes: { request_hash: string; code_hash: string; expires_at: Date };
   rate_limits: { key: string; count: number; resets_at: Date };
   idempotency_keys: {
     scope: string;

@@ -1,71 +1,98 @@
-import { Refusal, SIGN_IN_CODE_DIGITS } from '@errand/contract';
-import { addMs, HOUR_MS, MINUTE_MS } from '@errand/domain';
+import { type CodePurpose, Refusal, SIGN_IN_CODE_DIGITS } from '@errand/contract';
+import { addMs, DAY_MS, HOUR_MS, MINUTE_MS } from '@errand/domain';
 import type { Work } from '../../events/work';
 import type { Identifier } from '../../providers/codes/code-sender';
 import { keyedHash } from '../../runtime/keyed-hash';
-import type { Services } from '../../runtime/services';
-import { type Limit, minutesUntil, spendShared } from '../../transport/limits';
+import type { Services, Tools } from '../../runtime/services';
+import { countAgainst, type Limit, spendShared, uncount } from '../../transport/limits';
+import { networkOf } from '../../transport/network';
 
 const CODE_LIFE_MS = 10 * MINUTE_MS;
-const MAX_FAILURES = 5;
-/** Failures are forgotten this long after the latest, and not sooner: a new code does not reset them. */
-const FAILURE_MEMORY_MS = 15 * MINUTE_MS;
 
-const PER_IDENTIFIER: Limit = { name: 'codes-per-identifier', count: 5, windowMs: 15 * MINUTE_MS };
-/** Generous, since a mobile network puts thousands of phones behind one address. */
-const PER_ADDRESS: Limit = { name: 'codes-per-address', count: 100, windowMs: HOUR_MS };
-const IN_TOTAL: Limit = { name: 'codes-in-total', count: 3000, windowMs: HOUR_MS };
+export interface CodeRequest {
+  to: Identifier;
+  purpose: CodePurpose;
+  askerKey: string;
+  ip: string;
+}
+
+interface CodeLimit extends Limit {
+  per: ('network' | 'identifier')[];
+}
+
+/**
+ * Counted in order, and no further than the first that refuses. What one network can spend in two of its windows is
+ * less than an identifier's allowance or the total, so by itself it can shut nobody else out. A network's own
+ * allowance is generous, since a mobile carrier puts thousands of phones behind one address.
+ */
+const SENDING: CodeLimit[] = [
+  { name: 'codes-per-pair', per: ['network', 'identifier'], count: 5, windowMs: 15 * MINUTE_MS },
+  { name: 'codes-per-network', per: ['network'], count: 100, windowMs: HOUR_MS },
+  { name: 'codes-per-identifier', per: ['identifier'], count: 12, windowMs: 15 * MINUTE_MS },
+  { name: 'codes-in-total', per: [], count: 3000, windowMs: HOUR_MS },
+];
+
+/** Wrong guesses, on the same plan. A new code does not reset them. */
+const GUESSING: CodeLimit[] = [
+  { name: 'guesses-per-pair', per: ['network', 'identifier'], count: 5, windowMs: 15 * MINUTE_MS },
+  { name: 'guesses-per-network', per: ['network'], count: 100, windowMs: HOUR_MS },
+  { name: 'daily-guesses-per-pair', per: ['network', 'identifier'], count: 15, windowMs: DAY_MS },
+  { name: 'daily-guesses-per-identifier', per: ['identifier'], count: 50, windowMs: DAY_MS },
+];
+
+function subjectOf({ per }: CodeLimit, { to, ip }: CodeRequest): string {
+  return per.map((part) => (part === 'network' ? networkOf(ip) : to.value)).join(' ');
+}
+
+/** Each asker has a code of their own, so a stranger's request cannot cancel the one that someone is typing. */
+function hashRequest(tools: Tools, { to, purpose, askerKey }: CodeRequest): string {
+  return keyedHash(tools, to.value, purpose, askerKey);
+}
 
 /** Never looks at accounts, so its reply cannot reveal who has one. Gives the code only where the demo shows it. */
-export async function sendCode(services: Services, to: Identifier, ip: string): Promise<string | null> {
+export async function sendCode(services: Services, request: CodeRequest): Promise<string | null> {
+  const { to } = request;
   if (!services.codes.kinds.includes(to.kind)) throw new Refusal('sign_in_method_unavailable');
   // The demo sends nothing, so it has no inbox to flood and no bill to run up.
   if (!services.settings.demo) {
-    await spendShared(services, PER_ADDRESS, ip);
-    await spendShared(services, PER_IDENTIFIER, to.value);
-    await spendShared(services, IN_TOTAL);
+    for (const limit of SENDING) await spendShared(services, limit, subjectOf(limit, request));
   }
 
   const code = services.random.digits(SIGN_IN_CODE_DIGITS);
+  const requestHash = hashRequest(services, request);
   const fresh = {
-    code_hash: keyedHash(services, to.value, code),
+    code_hash: keyedHash(services, requestHash, code),
     expires_at: addMs(services.clock.now(), CODE_LIFE_MS),
   };
   await services.db
     .insertInto('sign_in_codes')
-    .values({ identifier_hash: keyedHash(services, to.value), ...fresh })
-    .onConflict((conflict) => conflict.column('identifier_hash').doUpdateSet(fresh))
+    .values({ request_hash: requestHash, ...fresh })
+    .onConflict((conflict) => conflict.column('request_hash').doUpdateSet(fresh))
     .execute();
 
-  const { showOnScreen } = await services.codes.send(to, code).catch((error: NodeJS.ErrnoException) => {
-    // A mail server's own words quote the address.
-    services.log.error({ code: error.code }, 'A sign-in code could not be sent');
+  const { showOnScreen } = await services.codes.send(to, code).catch((err: unknown) => {
+    services.log.error({ err }, 'A sign-in code could not be sent');
     throw new Refusal('code_not_sent');
   });
   return showOnScreen ? code : null;
 }
 
-/** Uses up a right code. A refusal is returned, not thrown, so that the failure it counted is committed. */
-export async function redeemCode(work: Work, identifier: Identifier, code: string): Promise<Refusal | null> {
-  const { tx, now } = work;
-  const key = keyedHash(work, identifier.value);
-  const row = await tx
-    .selectFrom('sign_in_codes')
-    .selectAll()
-    .where('identifier_hash', '=', key)
-    .forUpdate()
-    .executeTakeFirst();
-  if (!row) return new Refusal('sign_in_code_wrong');
+/** Uses up a right code. A wrong one's refusal is returned, not thrown, so that its count is committed. */
+export async function redeemCode(work: Work, request: CodeRequest, code: string): Promise<Refusal | null> {
+  // Counted before it is judged, so that guesses sent all at once wait their turn.
+  for (const limit of GUESSING) {
+    const minutes = await countAgainst(work, limit, subjectOf(limit, request));
+    if (minutes) throw new Refusal('sign_in_locked', { minutes });
+  }
 
-  const forgottenAt = addMs(row.last_failure_at ?? new Date(0), FAILURE_MEMORY_MS);
-  const failures = now < forgottenAt ? row.failures : 0;
-  if (failures >= MAX_FAILURES) return new Refusal('sign_in_locked', { minutes: minutesUntil(forgottenAt, now) });
-
-  const isRight = now < row.expires_at && row.code_hash === keyedHash(work, identifier.value, code);
-  await tx
-    .updateTable('sign_in_codes')
-    .set(isRight ? { code_hash: null, failures: 0 } : { failures: failures + 1, last_failure_at: now })
-    .where('identifier_hash', '=', key)
-    .execute();
-  return isRight ? null : new Refusal('sign_in_code_wrong');
+  const requestHash = hashRequest(work, request);
+  const { numDeletedRows } = await work.tx
+    .deleteFrom('sign_in_codes')
+    .where('request_hash', '=', requestHash)
+    .where('code_hash', '=', keyedHash(work, requestHash, code))
+    .where('expires_at', '>', work.now)
+    .executeTakeFirstOrThrow();
+  if (!numDeletedRows) return new Refusal('sign_in_code_wrong');
+  for (const limit of GUESSING) await uncount(work, limit, subjectOf(limit, request));
+  return null;
 }

@@ -3,6 +3,7 @@ import { HOUR_MS } from '@errand/domain';
 import { readFlags } from '../../db/flags';
 import { logAnalytics } from '../../events/analytics';
 import { type Limit, spendShared } from '../../transport/limits';
+import { networkOf } from '../../transport/network';
 import { type Route, route } from '../../transport/route';
 import { demoPosition } from './demo-position';
 
@@ -21,7 +22,7 @@ export const platformRoutes: Route[] = [
   }),
 
   route('reportCrash', async (services, { input, ip }) => {
-    await spendShared(services, CRASHES_PER_ADDRESS, ip);
+    await spendShared(services, CRASHES_PER_ADDRESS, networkOf(ip));
     await logAnalytics(services.db, 'app_crashed', input, services.clock.now());
     return {};
   }),

@@ -1,0 +1,51 @@
+import { t } from '@errand/messages';
+import type { ReactNode } from 'react';
+import { CodeStep } from '@/components/CodeStep';
+import { ErrorNotice } from '@/components/ErrorNotice';
+import { useConfig } from '@/data/config';
+import { refreshDevices, useDevices } from '@/data/devices';
+import { renewSession, useSession } from '@/data/session';
+import { useCommand } from '@/data/useCommand';
+import { Button, Screen, SkeletonRows } from '@/ui';
+
+function SignInAgain(): ReactNode {
+  const account = useSession((session) => session.account);
+  const method = useConfig().signInMethods.find((offered) => account?.[offered]) ?? 'email';
+  const identifier = account?.[method] ?? '';
+  const request = useCommand('requestCode');
+  const signIn = useCommand('signIn', { onSuccess: (session) => renewSession(session).then(refreshDevices) });
+  const send = (): void => request.mutate({ identifier });
+
+  if (request.data) {
+    return (
+      <CodeStep
+        sent={request.data}
+        proof={signIn}
+        onCode={(code) => signIn.mutate({ identifier, code })}
+        onChangeIdentifier={request.reset}
+        Failure={ErrorNotice}
+      />
+    );
+  }
+  return (
+    <Screen
+      back
+      title={t('account.confirmTitle')}
+      subtitle={t('account.confirmDetail', { identifier })}
+      footer={<Button label={t('signIn.sendCode')} busy={request.isPending} onPress={send} />}
+    >
+      <ErrorNotice error={request.error} onRetry={send} />
+    </Screen>
+  );
+}
+
+/** Shows a screen that changes who can get into the account, after a code if the last one was a while ago. */
+export function RecentSignIn({ children }: { children: ReactNode }): ReactNode {
+  const { data, error, refetch } = useDevices();
+  if (data) return data.isRecent ? children : <SignInAgain />;
+  return (
+    <Screen back title={t('account.title')}>
+      {error ? <ErrorNotice error={error} onRetry={refetch} /> : <SkeletonRows count={1} />}
+    </Screen>
+  );
+}
