@@ -21,20 +21,22 @@ export interface Paging {
   toNext: (() => void) | null;
 }
 
+type CursorOf<Name extends EndpointName> = OutputOf<Name> extends { next: infer Next } ? NonNullable<Next> : never;
+
 /** One page at a time of a list whose reply has `next`. Other filters start again from the first page. */
 export function usePages<Name extends EndpointName>(
   name: Name,
-  inputAt: (cursor: number | undefined) => InputOf<Name>,
+  inputAt: (cursor: CursorOf<Name> | undefined) => InputOf<Name>,
   options?: ReadOptions<Name>,
 ): { query: UseQueryResult<OutputOf<Name>>; paging: Paging } {
   const filters = JSON.stringify(inputAt(undefined));
-  const [trail, setTrail] = useState({ filters, cursors: [] as number[] });
+  const [trail, setTrail] = useState({ filters, cursors: [] as CursorOf<Name>[] });
   if (trail.filters !== filters) setTrail({ filters, cursors: [] });
   const cursors = trail.filters === filters ? trail.cursors : [];
   const query = useApi(name, inputAt(cursors.at(-1)), { placeholderData: keepPreviousData, ...options });
-  const next = (query.data as { next: number | null } | undefined)?.next ?? null;
+  const next = (query.data as { next: CursorOf<Name> | null } | undefined)?.next ?? null;
 
-  function toNext(cursor: number): void {
+  function toNext(cursor: CursorOf<Name>): void {
     if (!query.isPlaceholderData) setTrail({ filters, cursors: [...cursors, cursor] });
   }
 

@@ -1,0 +1,21 @@
+import type { PartnerEntry, Standing } from '@errand/contract';
+import { tc } from '@errand/messages/console';
+import { Badge, Group } from '@mantine/core';
+import type { ReactNode } from 'react';
+import type { Tone } from '@/ui/theme';
+
+const tones: Record<Standing, Tone> = {
+  pending: 'warning',
+  approved: 'accent',
+  suspended: 'danger',
+  rejected: 'neutral',
+};
+
+export function StandingBadges({ partner: { standing, isOnline } }: { partner: PartnerEntry }): ReactNode {
+  return (
+    <Group gap={6} wrap="nowrap">
+      <Badge color={tones[standing]}>{tc(`partners.standing.${standing}`)}</Badge>
+      {isOnline && <Badge color="info">{tc('partners.online')}</Badge>}
+    </Group>
+  );
+}
