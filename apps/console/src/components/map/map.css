@@ -51,3 +51,9 @@
   fill: var(--accent);
   fill-opacity: 0.05;
 }
+
+.console-map .route-line {
+  stroke: var(--accent);
+  stroke-width: 2.5;
+  stroke-dasharray: 1 7;
+}

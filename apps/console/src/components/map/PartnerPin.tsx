@@ -1,0 +1,13 @@
+import type { BoardTask } from '@errand/contract';
+import { formatAge } from '@errand/messages';
+import { tc } from '@errand/messages/console';
+import type { ReactNode } from 'react';
+import { nowMs } from '@/data/client';
+import { Pin, partnerFace } from './Pin';
+
+export function PartnerPin({ task, isMarked }: { task: BoardTask; isMarked?: boolean }): ReactNode {
+  const { partnerPosition: at, partnerName: name } = task;
+  if (!at || !name) return null;
+  const label = tc('request.partnerSeen', { name, age: formatAge(nowMs() - Date.parse(at.at)) });
+  return <Pin {...partnerFace} at={at} label={label} level={1} isMarked={isMarked} />;
+}

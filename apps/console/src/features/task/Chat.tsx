@@ -1,0 +1,68 @@
+import type { Message, TaskFile } from '@errand/contract';
+import { tc } from '@errand/messages/console';
+import { Button, Stack, Text } from '@mantine/core';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Panel } from '@/components/Page';
+import { Photo } from '@/components/Photo';
+import { Loaded } from '@/components/states';
+import { api, POLL_MS } from '@/data/client';
+import { Byline, onClockOf } from './Byline';
+
+function Bubble({ message, file }: { message: Message; file: TaskFile }): ReactNode {
+  const { from, body, photo, sentAt } = message;
+  const isPartner = from === 'partner';
+  const name = isPartner ? message.partnerName : (file.customer.name ?? tc('taskFile.by.customer'));
+  return (
+    <Stack gap={2} align={isPartner ? 'flex-end' : 'flex-start'}>
+      {photo && <Photo photoId={photo.id} name={tc('taskFile.chatPhoto', { name })} width={160} height={120} />}
+      {body && (
+        <Text
+          px="sm"
+          py={6}
+          maw="80%"
+          bdrs={12}
+          bg={isPartner ? 'var(--accent-soft)' : 'var(--surface)'}
+          style={{ whiteSpace: 'pre-wrap' }}
+        >
+          {body}
+        </Text>
+      )}
+      <Byline who={name} at={onClockOf(file.task.createdAt, sentAt)} />
+    </Stack>
+  );
+}
+
+export function Chat({ file }: { file: TaskFile }): ReactNode {
+  const taskId = file.task.id;
+  const query = useInfiniteQuery({
+    queryKey: ['chat', taskId],
+    queryFn: ({ pageParam }) => api.listMessages({ taskId, before: pageParam }),
+    initialPageParam: undefined as number | undefined,
+    getNextPageParam: ({ messages, hasOlder }) => (hasOlder ? messages[0]?.seq : undefined),
+    select: ({ pages }) => pages.toReversed().flatMap(({ messages }) => messages),
+    refetchInterval: POLL_MS,
+  });
+  return (
+    <Panel title={tc('taskFile.chat')}>
+      <Loaded query={query}>
+        {(messages) => (
+          // A reversed column starts scrolled to its end, and stays there as messages come.
+          <Stack mah={400} style={{ flexDirection: 'column-reverse', overflowY: 'auto' }}>
+            <Stack gap="xs">
+              {messages.length === 0 && <Text c="dimmed">{tc('taskFile.noChat')}</Text>}
+              {query.hasNextPage && (
+                <Button variant="subtle" loading={query.isFetchingNextPage} onClick={() => query.fetchNextPage()}>
+                  {tc('taskFile.olderMessages')}
+                </Button>
+              )}
+              {messages.map((message) => (
+                <Bubble key={message.id} message={message} file={file} />
+              ))}
+            </Stack>
+          </Stack>
+        )}
+      </Loaded>
+    </Panel>
+  );
+}
