@@ -77,7 +77,6 @@ export const audit = {
     approvePartner: 'Approved an application',
     rejectPartner: 'Rejected an application',
     suspendPartner: 'Suspended a partner',
-    signOutUser: 'Signed an account out',
     reinstatePartner: 'Reinstated a partner',
     signOutUser: 'Signed an account out on every device',
     makePayoutRun: 'Made a payout run in {{currency}}',
