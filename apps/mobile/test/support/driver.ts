@@ -11,7 +11,7 @@ afterEach(() => {
   front = null;
 });
 
-const until = (attempt) => waitFor(attempt, { timeout: 30_000, interval: 20 });
+const until = (attempt) => waitFor(attempt, { timeout: 30_000, interval: 50 });
 
 function first(found, description) {
   if (found.length === 0) throw new Error(`Not on the screen: ${description}`);
