@@ -126,6 +126,7 @@ export async function recheckActors(services: Services, actors: Actor[]): Promis
     .select(['sessions.id', 'role', 'sessions.created_at', 'used_at'])
     .where('sessions.id', '=', anyOf(actors.map(({ sessionId }) => sessionId)))
     .where('expires_at', '>', clock.now())
+    .orderBy('sessions.id')
     .execute();
   // A partner who waits for offers uses only the socket. A console left open is not in use.
   for (const session of sessions) if (session.role !== 'staff') await noteUse(services, session);

@@ -17,7 +17,13 @@ export async function serveDueTask(services: Services): Promise<boolean> {
   let taskId: string | undefined;
   try {
     await transact(services, async (work) => {
-      const due = work.tx.selectFrom('tasks').select('id').where('due_at', '<=', work.now).orderBy('due_at').limit(1);
+      const due = work.tx
+        .selectFrom('tasks')
+        .select('id')
+        .where('due_at', '<=', work.now)
+        .orderBy('due_at')
+        .orderBy('number')
+        .limit(1);
       taskId = (await due.forNoKeyUpdate().skipLocked().executeTakeFirst())?.id;
       if (!taskId) return;
       const change = await lockTask(work, taskId, null);

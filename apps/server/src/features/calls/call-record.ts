@@ -54,6 +54,7 @@ export async function listLiveCalls(db: Db, actor: Actor): Promise<CallView[]> {
     .where('ended_at', 'is', null)
     .where((row) => row.or([row('caller_id', '=', actor.userId), row('callee_id', '=', actor.userId)]))
     .orderBy('started_at')
+    .orderBy('id')
     .execute();
   return calls.map((call) => toCallView(call, actor));
 }

@@ -104,6 +104,7 @@ export async function endDueCall(services: Services): Promise<boolean> {
     .select('task_id')
     .where('due_at', '<=', services.clock.now())
     .orderBy('due_at')
+    .orderBy('id')
     .limit(1)
     .executeTakeFirst();
   if (!due) return false;

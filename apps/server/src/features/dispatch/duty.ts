@@ -43,6 +43,7 @@ export async function readDuty({ db, clock }: Services, { actor }: { actor: Acto
     .where('status', '=', sql.lit('open'))
     .where('expires_at', '>', clock.now())
     .orderBy('expires_at')
+    .orderBy('task_id')
     .execute();
   return {
     isOnline,

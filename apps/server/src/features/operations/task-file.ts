@@ -51,6 +51,7 @@ export async function readTaskFile(services: Services, actor: Actor, taskId: str
     .select(['id', 'reporter_role as by', 'reason', 'note', 'resolved_at', 'created_at as at'])
     .where('task_id', '=', taskId)
     .orderBy('created_at')
+    .orderBy('id')
     .execute();
   const ledger = await db
     .selectFrom('ledger_entries')

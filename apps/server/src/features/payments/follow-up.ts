@@ -21,6 +21,7 @@ export async function followUpPayments(services: Services): Promise<boolean> {
         .select('id')
         .where('due_at', '<=', now)
         .orderBy('due_at')
+        .orderBy('number')
         .limit(BATCH_SIZE)
         .forNoKeyUpdate()
         .skipLocked(),
@@ -37,6 +38,7 @@ export async function followUpPayments(services: Services): Promise<boolean> {
     .returningAll('payments')
     .execute();
 
+  claimed.sort((a, b) => a.number - b.number);
   await Promise.all(
     claimed.map((row) =>
       (row.kind === 'refund' ? sendRefund(services, row) : syncOrder(services, row)).catch((err: unknown) => {
