@@ -7,7 +7,7 @@ export type Db = Kysely<Tables>;
 
 export type DatabaseLocation = { url: string } | { dataDir: string };
 
-async function openPool(location: DatabaseLocation): Promise<PostgresPool> {
+export async function openPool(location: DatabaseLocation): Promise<PostgresPool> {
   return 'url' in location
     ? (await import('./server-pool')).serverPool(location.url, 'maintenance')
     : (await import('./embedded-pool')).embeddedPool(location.dataDir);

@@ -9,7 +9,7 @@ import { serveDueTask } from './due-tasks';
 import { keepHouse } from './housekeeping';
 
 /** Each serves some due rows and tells whether more may be waiting. They run apart, so a slow provider delays no offer. */
-const dueWork: ((services: Services) => Promise<boolean>)[] = [
+export const dueWork: ((services: Services) => Promise<boolean>)[] = [
   serveDueTask,
   endDueCall,
   followUpPayments,

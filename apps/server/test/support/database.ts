@@ -9,7 +9,7 @@ import { seedDemoArea } from '../../src/demo/seed-area';
 /** With this set, tests run on that Postgres server, each file in a database of its own. Else on the embedded one. */
 export const serverUrl = process.env.TEST_DATABASE_URL;
 
-async function administer(statement) {
+async function administer(statement: string) {
   const admin = new pg.Client(serverUrl);
   await admin.connect();
   await admin.query(statement).finally(() => admin.end());
