@@ -3,6 +3,7 @@ import helmet from '@fastify/helmet';
 import fastifyStatic, { type FastifyStaticOptions } from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../runtime/services';
+import { DATA_HEADERS } from './guard';
 import { sendProblem } from './problems';
 
 /** A bundler puts a hash of the content in these names. */
@@ -26,6 +27,10 @@ function filesOf(root: string): FastifyStaticOptions {
 /** Serves the built web app and console, whose own routers take every path that is not a file or part of the API. */
 export async function serveWebApp(scope: FastifyInstance, settings: Settings): Promise<void> {
   const { webRoot, consoleRoot } = settings;
+  // Left in place, these would override a page's own policy and caching, and none of its scripts could load.
+  scope.addHook('onRequest', async (request, reply) => {
+    if (!request.url.startsWith('/v1/')) for (const name of Object.keys(DATA_HEADERS)) reply.removeHeader(name);
+  });
   await scope.register(helmet, {
     contentSecurityPolicy: {
       directives: {
