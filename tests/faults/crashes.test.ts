@@ -8,22 +8,29 @@ const KILLS_PER_DATABASE_RESTART = 10;
 const BOOKING_MINOR = 11700;
 
 const cluster = await useCluster();
-const aMoment = () => sleep(Math.random() * 150);
+const { postgres, wires, balancer, processes, traffic } = cluster;
 
-async function wreakHavoc() {
-  for (let kill = 1; kill <= KILLS; kill++) {
-    const side = kill % 2;
+/** What a process sends as it commits, as it opens a transaction, and as it deals with the payment provider. */
+const WORST_MOMENTS = ['commit', 'begin', 'order_'];
+const MOMENT_WAIT_MS = 500;
+
+/** Tells whether the moment came, or the fault has to fall at a quiet one. */
+const aimAt = (side, moment) => Promise.race([wires[side].whenSent(moment), sleep(MOMENT_WAIT_MS, false)]);
+
+async function wreakHavoc(tally) {
+  for (let kill = 0; kill < KILLS; kill++) {
+    const [side, other] = kill % 2 ? [0, 1] : [1, 0];
+    if (await aimAt(side, WORST_MOMENTS[kill % WORST_MOMENTS.length])) tally.aimedKills++;
     // An exit code would mean that it had already died by itself.
-    expect(await cluster.processes[side].stop('SIGKILL')).toBeNull();
+    expect(await processes[side].stop('SIGKILL')).toBeNull();
+    void wires[other].loseAnswerTo('commit').then(() => tally.lostCommitAnswers++);
     await cluster.start(side);
-    cluster.balancer.cut(0.3);
-    await aMoment();
-    cluster.wire.cut(0.15);
-    await aMoment();
+    balancer.cut(0.3);
+    wires[other].cut(0.15);
     if (kill % KILLS_PER_DATABASE_RESTART === 5) {
-      await cluster.postgres.shutDown(kill % 20 === 5 ? 'immediate' : 'fast');
-      await aMoment();
-      await cluster.postgres.start();
+      await aimAt(other, 'commit');
+      await postgres.shutDown(tally.databaseRestarts++ % 2 ? 'fast' : 'immediate');
+      await postgres.start();
     }
   }
 }
@@ -62,11 +69,14 @@ async function assertWhole(errand) {
 }
 
 test(`nothing is lost or doubled through ${KILLS} kills, database restarts and cut sockets`, async () => {
-  const load = await startLoad(cluster, { customers: 8, partners: 10 });
-  const errands = await load.during(wreakHavoc);
+  const load = await startLoad(cluster, { customers: 12, partners: 16 });
+  const tally = { aimedKills: 0, lostCommitAnswers: 0, databaseRestarts: 0 };
+  const errands = await load.during(() => wreakHavoc(tally));
+  const underFaults = { ...tally, ...traffic };
   for (const errand of errands) await assertWhole(errand);
 
   const messages = errands.flatMap(({ said }) => [...said.customer, ...said.partner]).length;
-  console.info({ errands: errands.length, messages, ...load.tally });
-  expect(errands.length).toBeGreaterThan(20);
-}, 900_000);
+  console.info({ errands: errands.length, messages, ...underFaults });
+  // A run that exercised nothing must not pass.
+  expect(Math.min(errands.length, tally.aimedKills, tally.lostCommitAnswers, traffic.cut)).toBeGreaterThan(10);
+}, 1_800_000);

@@ -10,7 +10,8 @@ import { watch } from './support/watch';
 const QUICK_MS = 12_000;
 
 const cluster = await useCluster();
-const { postgres, wire, processes } = cluster;
+const { postgres, processes } = cluster;
+const [wire] = cluster.wires;
 
 async function onTheWay() {
   const [customer, partner] = await Promise.all([cluster.customer(), cluster.partner()]);

@@ -3,6 +3,9 @@ import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
+import { positionBook } from '../../apps/server/src/geography/position-book';
+import { inProcessBus } from '../../apps/server/src/providers/bus';
+import { testClock } from '../../apps/server/test/support/clock';
 import { checkout, confirm, draftInput, kmFromMarket } from '../../apps/server/test/support/errands';
 import { say } from '../../apps/server/test/support/messages';
 import { testClient } from '../../apps/server/test/support/people';
@@ -66,6 +69,19 @@ describe('between processes', () => {
     await expect.poll(() => task.latest.status).toBe('en_route');
     await partner.on[1].api.giveBack({ taskId });
     await expect.poll(() => map.latest.position).toBeNull();
+  });
+
+  test('the newest position counts, whichever process heard it', async () => {
+    const partner = await cluster.partner();
+    const clock = testClock(new Date(), false);
+    const [earlier, later] = [0, 1].map(() => positionBook(inProcessBus(), clock));
+    earlier.report(partner.id, kmFromMarket(2));
+    clock.advance(1);
+    later.report(partner.id, kmFromMarket(3));
+    for (const book of [later, earlier]) {
+      await book.flush(db);
+      expect(await earlier.latest(db, partner.id)).toMatchObject(kmFromMarket(3));
+    }
   });
 
   test('a timer set by a process that has died is served by the other', async () => {

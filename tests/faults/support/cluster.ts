@@ -24,20 +24,20 @@ const DISAGREEMENTS = sql`
     or o.amount_minor <> p.amount_minor or o.refunded_minor <> p.refunded_minor`;
 
 /**
- * A Postgres server and two `serve` processes, which reach it through the proxy `wire`. Clients come in through
+ * A Postgres server and two `serve` processes, each of which reaches it through one of `wires`. Clients come in through
  * `balancer`, or through the door of one process.
  */
 async function startCluster() {
   const [postgres, mailbox] = await Promise.all([startPostgres({ fsync: false }), startMailbox()]);
   const dataDir = mkdtempSync(join(tmpdir(), 'errand-faults-'));
-  const wire = await startProxy(() => [postgres.port]);
-  const databaseUrl = Object.assign(new URL(postgres.url), { port: wire.port }).href;
-  const settings = serveSettings(databaseUrl, mailbox.url, dataDir);
+  const wires = await Promise.all([0, 1].map(() => startProxy(() => [postgres.port])));
+  const settings = serveSettings(postgres.url, mailbox.url, dataDir);
   const processes = [];
   const everStarted = [];
 
   async function start(side: number) {
-    const started = spawnCli(['serve'], settings);
+    const DATABASE_URL = Object.assign(new URL(postgres.url), { port: wires[side].port }).href;
+    const started = spawnCli(['serve'], { ...settings, DATABASE_URL });
     everStarted.push(started);
     const { port } = new URL((await started.printed).url);
     processes[side] = { ...started, port: Number(port), url: `http://127.0.0.1:${port}` };
@@ -55,8 +55,19 @@ async function startCluster() {
   const clients = [];
   let count = 0;
 
+  const traffic = { requests: 0, cut: 0, unavailable: 0 };
+  async function countedFetch(url, init) {
+    traffic.requests++;
+    const response = await fetch(url, init).catch((error) => {
+      traffic.cut++;
+      throw error;
+    });
+    if (response.status === 503) traffic.unavailable++;
+    return response;
+  }
+
   function clientAt({ port }, token = null) {
-    const client = testClient(`http://127.0.0.1:${port}`);
+    const client = testClient(`http://127.0.0.1:${port}`, { fetch: countedFetch });
     client.session.token = token;
     clients.push(client);
     return client;
@@ -76,7 +87,7 @@ async function startCluster() {
     until(async () => (await query(sql`select from tasks where due_at <= ${new Date()}`)).length === 0);
 
   return {
-    ...{ postgres, wire, balancer, processes, settings, db, query, start, searchesCaughtUp },
+    ...{ postgres, wires, balancer, traffic, processes, settings, db, query, start, searchesCaughtUp },
     ...errands(searchesCaughtUp),
 
     async customer() {
@@ -117,7 +128,7 @@ async function startCluster() {
 
     async stop() {
       await Promise.all(everStarted.map((started) => started.stop('SIGKILL')));
-      await Promise.all([wire, balancer, ...doors, mailbox].map((part) => part.stop()));
+      await Promise.all([...wires, balancer, ...doors, mailbox].map((part) => part.stop()));
       await db.destroy();
       await postgres.stop();
       rmSync(dataDir, { recursive: true, force: true });

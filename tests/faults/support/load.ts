@@ -17,15 +17,14 @@ const hasEnded = (task) => task?.status === 'completed' || task?.status === 'can
 /** Customers and partners who run errands through the public client until told to finish, noting all they are told. */
 export async function startLoad(cluster, size: { customers: number; partners: number }) {
   const errands = new Map();
-  const tally = { requests: 0, repeated: 0 };
   let isBooking = true;
   let isWorking = true;
 
   /** Repeats an intent with its key for as long as there is no answer, as someone tapping "Try again" does. */
   async function insist(person, name, input) {
-    for (const idempotencyKey = randomUUID(); ; tally.repeated++) {
+    const idempotencyKey = randomUUID();
+    for (;;) {
       try {
-        tally.requests++;
         const reply = await person.api[name](input, { idempotencyKey });
         const view = reply.task ?? reply;
         if (view.timeline) errands.get(view.id).acknowledged.push(view);
@@ -139,7 +138,7 @@ export async function startLoad(cluster, size: { customers: number; partners: nu
 
   const several = (length, make) => Promise.all(Array.from({ length }, (_, index) => make(index).then(withOutbox)));
   const customers = await several(size.customers, cluster.customer);
-  const partners = await several(size.partners, (index) => cluster.partner(1 + index / 2));
+  const partners = await several(size.partners, (index) => cluster.partner(1 + index / 4));
   const feeds = partners.map((partner) => watch(partner, 'feed', partner.id));
   await until(() => feeds.every(({ latest }) => latest));
   const moving = setInterval(() => {
@@ -153,7 +152,6 @@ export async function startLoad(cluster, size: { customers: number; partners: nu
   );
 
   return {
-    tally,
     /** Runs the faults under the load, lets every errand end, and gives what was noted of each. */
     async during(faults: () => Promise<void>) {
       const faulting = faults().finally(() => {

@@ -6,7 +6,7 @@ export async function startProxy(ports: () => number[]) {
   const links = new Set();
   let turn = 0;
   let isSilent = false;
-  let loseAnswer = null;
+  const spies = new Set();
 
   const server = createServer({ noDelay: true }, (near) => {
     const up = ports();
@@ -15,8 +15,8 @@ export async function startProxy(ports: () => number[]) {
     const link = { isSilent, isDoomed: false, cut: () => [near.destroy(), far.destroy()] };
     links.add(link);
     near.on('data', (bytes) => {
-      link.isDoomed ||= Boolean(loseAnswer?.(bytes.toString(), link));
       if (!link.isSilent) far.write(bytes);
+      for (const spy of spies) spy(bytes.toString(), link);
     });
     far.on('data', (bytes) => {
       if (link.isDoomed) link.cut();
@@ -35,6 +35,14 @@ export async function startProxy(ports: () => number[]) {
     }
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  function whenSeen(isWanted) {
+    return new Promise((resolve) => {
+      spies.add(function spy(sent, link) {
+        if (isWanted(sent, link)) resolve(spies.delete(spy));
+      });
+    });
+  }
 
   function cut(share = 1) {
     for (const link of links) if (Math.random() < share) link.cut();
@@ -60,17 +68,16 @@ export async function startProxy(ports: () => number[]) {
       for (const link of links) link.isSilent = true;
     },
 
+    /** Resolves just as this text is next passed on to the far side. */
+    whenSent: (text: string) => whenSeen((sent) => sent.includes(text)),
+
     /** Once: a connection that has sent `marker` and then sends `request` is cut in place of the answer. */
-    loseAnswerTo(request: string, marker: string) {
+    loseAnswerTo(request: string, marker = '') {
       const marked = new Set();
-      return new Promise((resolve) => {
-        loseAnswer = (sent, link) => {
-          if (sent.includes(marker)) marked.add(link);
-          if (!marked.has(link) || !sent.includes(request)) return false;
-          loseAnswer = null;
-          resolve();
-          return true;
-        };
+      return whenSeen((sent, link) => {
+        if (sent.includes(marker)) marked.add(link);
+        link.isDoomed ||= marked.has(link) && sent.includes(request);
+        return link.isDoomed;
       });
     },
 

@@ -41,13 +41,14 @@ export function positionBook(bus: Bus, clock: Clock): PositionBook {
 
     async latest(db, partnerId) {
       const recent = unwritten.get(partnerId);
-      if (recent) return recent;
       const row = await db
         .selectFrom('partner_positions')
         .selectAll()
         .where('partner_id', '=', partnerId)
         .executeTakeFirst();
-      return row ? { lat: row.lat, lng: row.lng, at: row.seen_at.toISOString() } : null;
+      // Another process may have heard from the partner since this one did.
+      const isRowNewer = row && (!recent || row.seen_at > new Date(recent.at));
+      return isRowNewer ? { lat: row.lat, lng: row.lng, at: row.seen_at.toISOString() } : (recent ?? null);
     },
 
     async flush(db) {
