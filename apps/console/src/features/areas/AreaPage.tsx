@@ -68,7 +68,7 @@ function Area({ area }: AreaProps): ReactNode {
         </Alert>
       )}
       {stepsLeft(area).length > 0 && (
-        <Panel title={tc('areas.steps.title')}>
+        <Panel title={tc(area.isTakingBookings ? 'areas.steps.titleWhenLive' : 'areas.steps.title')}>
           <SetupSteps area={area} />
         </Panel>
       )}

@@ -1,7 +1,8 @@
-import type { ManagedArea } from '@errand/contract';
+import { isRefusal, type ManagedArea } from '@errand/contract';
 import type { LatLng } from '@errand/domain';
+import { t } from '@errand/messages';
 import { tc } from '@errand/messages/console';
-import { Alert, Group, Loader, SegmentedControl, Stack, Text } from '@mantine/core';
+import { Alert, Button, Group, Loader, SegmentedControl, Stack, Text } from '@mantine/core';
 import { CircleAlert, CircleCheck, TriangleAlert } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { AreaOutline, outlinePoints } from '@/components/map/AreaOutline';
@@ -27,7 +28,7 @@ interface BoundaryEditorProps {
 
 const METHODS: Method[] = ['draw', 'upload'];
 
-function Verdict({ draft: { isChecking, preview, error, method }, isWanted }: BoundaryEditorProps): ReactNode {
+function Verdict({ draft: { isChecking, preview, error, retry, method }, isWanted }: BoundaryEditorProps): ReactNode {
   const line = (icon: ReactNode, text: string, color?: string): ReactNode => (
     <Group gap="xs" wrap="nowrap" role="status" c={color}>
       {icon}
@@ -35,7 +36,17 @@ function Verdict({ draft: { isChecking, preview, error, method }, isWanted }: Bo
     </Group>
   );
   if (isChecking) return line(<Loader size={16} />, tc('areas.boundary.checking'), 'dimmed');
-  if (error) return <ErrorNotice error={error} />;
+  if (isRefusal(error, 'command_refused')) return <ErrorNotice error={error} />;
+  if (error) {
+    return (
+      <Group gap="xs">
+        <ErrorNotice error={error} />
+        <Button variant="default" onClick={retry}>
+          {t('common.retry')}
+        </Button>
+      </Group>
+    );
+  }
   if (!preview && isWanted) return line(<CircleAlert size={16} />, tc('areas.boundary.required'), 'danger');
   if (!preview) return line(null, tc(`areas.boundary.${method}Hint`), 'dimmed');
 

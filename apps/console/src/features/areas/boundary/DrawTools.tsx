@@ -1,9 +1,10 @@
 import { Point } from '@errand/contract';
 import { type LatLng, parsePosition } from '@errand/domain';
 import { tc } from '@errand/messages/console';
-import { Button, Group, TextInput } from '@mantine/core';
+import { Button, TextInput } from '@mantine/core';
 import { Undo2 } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
+import { beside } from '../beside';
 import type { BoundaryDraft } from './useBoundaryDraft';
 
 interface DrawToolsProps {
@@ -30,20 +31,9 @@ export function DrawTools({ draft, onGo }: DrawToolsProps): ReactNode {
     setTyped('');
   }
 
-  const button = { variant: 'default', mt: 25, px: 'sm' };
-  return (
-    <Group gap="xs" align="flex-start">
-      <TextInput
-        flex={1}
-        miw={160}
-        label={tc('areas.boundary.position')}
-        placeholder={tc('areas.boundary.positionExample')}
-        autoComplete="off"
-        value={typed}
-        error={isInvalid && tc('areas.boundary.positionInvalid')}
-        onChange={({ target }) => setTyped(target.value)}
-        onKeyDown={({ key }) => key === 'Enter' && go()}
-      />
+  const button = { variant: 'default', px: 'sm' };
+  const buttons = (
+    <>
       <Button {...button} onClick={go}>
         {tc('areas.boundary.goTo')}
       </Button>
@@ -62,6 +52,18 @@ export function DrawTools({ draft, onGo }: DrawToolsProps): ReactNode {
       <Button {...button} disabled={draft.corners.length === 0} onClick={() => draft.setCorners([])}>
         {tc('areas.boundary.clear')}
       </Button>
-    </Group>
+    </>
+  );
+  return (
+    <TextInput
+      inputContainer={beside(buttons)}
+      label={tc('areas.boundary.position')}
+      placeholder={tc('areas.boundary.positionExample')}
+      autoComplete="off"
+      value={typed}
+      error={isInvalid && tc('areas.boundary.positionInvalid')}
+      onChange={({ target }) => setTyped(target.value)}
+      onKeyDown={({ key }) => key === 'Enter' && go()}
+    />
   );
 }

@@ -25,6 +25,7 @@ export interface BoundaryDraft {
   /** The last one stays while the next is fetched. */
   preview: BoundaryPreview | undefined;
   error: unknown;
+  retry(): void;
   /** What to send. Null until the server has accepted it in a preview. */
   upload: { fileName: string; bytes: Uint8Array; where: string | undefined } | null;
 }
@@ -74,6 +75,7 @@ export function useBoundaryDraft(timezone: string): BoundaryDraft {
     isStarted: corners.length > 0 || file !== null,
     preview: query.data,
     error: query.error,
+    retry: () => void query.refetch(),
     upload: query.isSuccess && !isChecking && (method === 'upload' || corners === restingCorners) ? upload : null,
   };
 }

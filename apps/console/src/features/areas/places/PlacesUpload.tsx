@@ -58,7 +58,7 @@ function Import({ file: { id, fileName, bytes }, onClose }: ImportProps): ReactN
   return (
     <form onSubmit={form.onSubmit((values) => (isEdited ? setApplied(values) : query.refetch()))}>
       <Stack gap="sm">
-        <SimpleGrid cols={2} spacing="xs">
+        <SimpleGrid cols={blamed ? 1 : 2} spacing="xs">
           {OPTIONS.map((name) => (
             <TextInput
               key={name}
@@ -87,7 +87,16 @@ function Import({ file: { id, fileName, bytes }, onClose }: ImportProps): ReactN
           </>
         )}
         <ErrorNotice error={importing.error ?? (blamed ? null : error)} />
-        <Group justify="flex-end" gap="xs">
+        <Group
+          justify="flex-end"
+          gap="xs"
+          pos="sticky"
+          bottom={0}
+          py="xs"
+          my={-10}
+          bg="var(--raised)"
+          style={{ zIndex: 4 }}
+        >
           <Button variant="default" disabled={importing.isPending} onClick={() => onClose()}>
             {tc('areas.boundary.cancel')}
           </Button>

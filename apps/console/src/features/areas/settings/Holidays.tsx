@@ -12,6 +12,7 @@ import { useValidForm } from '@/components/useValidForm';
 import { nowMs } from '@/data/client';
 import { useCommand } from '@/data/useCommand';
 import { type AreaProps, asSeen } from '../areaData';
+import { beside } from '../beside';
 import { useUnsaved } from '../LeaveGuard';
 
 const longDate = new Intl.DateTimeFormat(locale, { dateStyle: 'full', timeZone: 'UTC' });
@@ -44,18 +45,17 @@ export function Holidays({ area }: AreaProps): ReactNode {
             tc('areas.holidays.overnight', { close: formatTimeOfDay(area.hours.closeMinute) })}
         </Text>
         <form noValidate onSubmit={form.submit}>
-          <Group gap="xs" align="flex-start">
-            <TextInput
-              flex={1}
-              type="date"
-              min={first}
-              label={tc('areas.holidays.date')}
-              {...form.fields.getInputProps('date')}
-            />
-            <Button type="submit" variant="default" mt={25} loading={form.isSending}>
-              {tc('areas.holidays.add')}
-            </Button>
-          </Group>
+          <TextInput
+            type="date"
+            min={first}
+            label={tc('areas.holidays.date')}
+            inputContainer={beside(
+              <Button type="submit" variant="default" loading={form.isSending}>
+                {tc('areas.holidays.add')}
+              </Button>,
+            )}
+            {...form.fields.getInputProps('date')}
+          />
         </form>
         <ErrorNotice error={form.error ?? removing.error} />
         {ahead.length === 0 && <Text c="dimmed">{tc('areas.holidays.none')}</Text>}
