@@ -1,4 +1,4 @@
-import type { EndpointName } from '@errand/contract';
+import { type Endpoint, type EndpointName, endpoints } from '@errand/contract';
 import type { Work } from '../events/work';
 
 interface Audited {
@@ -17,7 +17,10 @@ export async function logStaffAction(
   action: EndpointName,
   input: object,
 ): Promise<void> {
-  const { taskId, partnerId, reason, ...rest } = input as Audited;
+  const { access }: Endpoint = endpoints[action];
+  // Every member of staff reads the log, and what one of them sends about their own account can hold a one-time code.
+  const isStaffWork = access !== 'anyone' && access.every((role) => role === 'staff');
+  const { taskId, partnerId, reason, ...rest } = (isStaffWork ? input : {}) as Audited;
   const details = Object.entries(rest).filter(
     ([name, value]) =>
       name !== 'version' && !(value instanceof Uint8Array) && JSON.stringify(value)?.length <= MAX_DETAIL_LENGTH,

@@ -120,6 +120,9 @@ export class Connection {
         topics.sessions(actor.userId),
         () => void this.recheckSession(actor),
       );
+      // A hint that came while the token was being checked found nobody listening.
+      await this.recheckSession(actor);
+      if (!this.actor) return;
       this.send({ type: 'welcome', nowMs: services.clock.now().getTime() });
     } catch (error) {
       this.close(isRefusal(error) ? CLOSE_UNAUTHENTICATED : CLOSE_TRY_AGAIN);
