@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { uploadPicture } from '../../apps/server/test/support/pictures';
-import { MARKET, press, see, useStage } from '../support/stage';
+import { press, see, useStage } from '../support/stage';
 
 const { world, openConsole } = await useStage();
 
@@ -54,7 +54,6 @@ test('suspending warns of the tasks in hand, and the audit log tells of it', asy
   const [customer, partner, staff] = [await world.customer(), await world.partner(), await world.staff()];
   const done = await world.bookUntil('completed', customer, partner);
   await customer.api.rateTask({ taskId: done.id, stars: 2, comment: 'The mangoes were bruised.' });
-  await partner.api.goOnline(MARKET);
   await world.bookUntil('en_route', customer, partner);
   const page = await openConsole(staff, `/partners/${partner.id}`);
   await see(page, 'The mangoes were bruised.');
@@ -71,7 +70,7 @@ test('suspending warns of the tasks in hand, and the audit log tells of it', asy
   await page.getByRole('button', { name: 'Suspend' }).waitFor();
 
   await follow(page, 'Flags');
-  await page.getByRole('switch', { name: 'Video calls' }).click();
+  await page.getByRole('switch', { name: 'Video calls' }).press('Space');
   await see(page, 'Video calls: off');
   expect((await customer.api.getConfig()).flags.video_calls_enabled).toBe(false);
 
@@ -99,7 +98,7 @@ test('a run is made, exported and paid, and a later refund shows below zero and 
   await press(page, 'Make a run');
   await see(page, 'Make a run of ₹222');
   await press(page, 'Make a run of ₹222');
-  await see(page, 'Nothing has been sent yet');
+  await see(page, 'This run isn’t marked as paid');
 
   const download = page.waitForEvent('download');
   await press(page, 'Export CSV');

@@ -34,7 +34,7 @@ function subjectsOf({ taskId, taskReference: reference, partnerId, partnerName, 
 }
 
 const columns: Column<AuditEntry>[] = [
-  { title: tc('audit.when'), width: 170, cell: ({ at }) => <Text c="dimmed">{formatOwnMoment(at)}</Text> },
+  { title: tc('audit.when'), width: 196, cell: ({ at }) => <Text c="dimmed">{formatOwnMoment(at)}</Text> },
   { title: tc('audit.what'), cell: (entry) => <What entry={entry} /> },
   {
     title: tc('audit.about'),

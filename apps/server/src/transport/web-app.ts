@@ -34,6 +34,10 @@ export async function serveWebApp(scope: FastifyInstance, settings: Settings): P
   await scope.register(helmet, {
     contentSecurityPolicy: {
       directives: {
+        baseUri: ["'none'"],
+        frameAncestors: ["'none'"],
+        fontSrc: ["'self'", 'data:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:', ...tileOrigins(settings)],
         connectSrc: ["'self'", 'data:', 'blob:'],
         mediaSrc: ["'self'", 'blob:'],
@@ -41,6 +45,7 @@ export async function serveWebApp(scope: FastifyInstance, settings: Settings): P
         upgradeInsecureRequests: null,
       },
     },
+    xFrameOptions: { action: 'deny' },
     // Tile servers ask to know which site uses them.
     referrerPolicy: { policy: 'strict-origin-when-cross-origin' },
   });

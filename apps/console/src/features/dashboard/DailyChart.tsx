@@ -20,7 +20,7 @@ export function DailyChart({ measure, days }: { measure: Measure; days: Dashboar
     textColor: 'var(--muted)',
     strokeDasharray: 0,
     xAxisProps: { minTickGap: 32 },
-    yAxisProps: { width: 'auto', ...axis },
+    yAxisProps: { width: 'auto', interval: 0, padding: { top: 10 }, ...axis },
   } as const;
   return (
     <Panel title={tc('dashboard.perDay', { figure: name })}>

@@ -10,6 +10,7 @@ import { formatOwnMoment } from '@/components/ownClock';
 import { Page, Panel } from '@/components/Page';
 import { Photo } from '@/components/Photo';
 import { Loaded } from '@/components/states';
+import { POLL_MS } from '@/data/client';
 import { useApi } from '@/data/useApi';
 import { Decisions } from './Decisions';
 import { StandingBadges } from './partnerParts';
@@ -121,6 +122,13 @@ function File({ partner }: { partner: PartnerFile }): ReactNode {
 }
 
 export function PartnerPage(): ReactNode {
-  const file = useApi('getPartnerFile', { partnerId: useParams().id ?? '' });
+  const file = useApi(
+    'getPartnerFile',
+    { partnerId: useParams().id ?? '' },
+    {
+      // Keeps the count of held tasks true. An application stays still while it is read.
+      refetchInterval: ({ state }) => state.data?.standing !== 'pending' && POLL_MS,
+    },
+  );
   return <Loaded query={file}>{(partner) => <File key={partner.id} partner={partner} />}</Loaded>;
 }

@@ -27,7 +27,7 @@ export const payouts = {
   noPayTo: 'No details given. Ask the partner.',
   reference: 'Bank reference',
   notPaidYet: 'Not yet',
-  howToPay: 'Nothing has been sent yet. Export the list, pay it through your bank, then mark the run as paid.',
+  howToPay: 'This run isn’t marked as paid. Export the list, pay it through your bank once, then mark it here.',
   export: 'Export CSV',
   make: {
     open: 'Make a run',
