@@ -1,6 +1,6 @@
 import { tc } from '@errand/messages/console';
 import { Button, Group, Modal, Stack, Text, Textarea } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { ErrorNotice } from './states';
 import type { FormValues, ValidForm } from './useValidForm';
 
@@ -20,6 +20,9 @@ export interface FormDialogProps<Values extends FormValues> {
 export function FormDialog<Values extends FormValues>(props: FormDialogProps<Values>): ReactNode {
   const { title, intro, form, confirmLabel, isDanger, isBlocked, onClose, children } = props;
   const isUntouched = !form.fields.isDirty();
+  // The modal hands focus back when it is closed, but not when it is unmounted.
+  const [opener] = useState(document.activeElement as HTMLElement | null);
+  useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
   return (
     <Modal
       opened

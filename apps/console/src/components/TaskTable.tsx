@@ -6,7 +6,7 @@ import { CalendarClock } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { type Column, DataTable, type DataTableProps } from './DataTable';
-import { alertWords, CategoryIcon, formatAreaMoment, StatusBadge, taskHref } from './taskParts';
+import { CategoryIcon, formatAreaMoment, StatusBadge, taskHref } from './taskParts';
 
 function Beneath({ children }: { children: string }): ReactNode {
   return (
@@ -27,13 +27,12 @@ function TaskCell({ task }: { task: BoardTask }): ReactNode {
           </Text>{' '}
           {t(`category.${task.category}`)}
         </Anchor>
-        {task.alerts.length > 0 ? (
-          <Text size="xs" c="danger" fw={600}>
-            {alertWords(task.alerts)}
+        {task.alerts.map((alert) => (
+          <Text key={alert} size="xs" c="danger" fw={600}>
+            {tc(`alert.${alert}`)}
           </Text>
-        ) : (
-          <Beneath>{task.description}</Beneath>
-        )}
+        ))}
+        {task.alerts.length === 0 && <Beneath>{task.description}</Beneath>}
       </Box>
     </Group>
   );
@@ -41,7 +40,6 @@ function TaskCell({ task }: { task: BoardTask }): ReactNode {
 
 const columns: Column<BoardTask>[] = [
   { title: tc('tasks.task'), cell: (task) => <TaskCell task={task} /> },
-  { title: tc('tasks.status'), width: 118, cell: ({ status }) => <StatusBadge status={status} /> },
   {
     title: tc('tasks.people'),
     width: '20%',
@@ -66,10 +64,15 @@ const columns: Column<BoardTask>[] = [
     ),
   },
   {
-    title: tc('tasks.total'),
-    width: 82,
+    title: tc('tasks.statusAndTotal'),
+    width: 122,
     isNumeric: true,
-    cell: ({ totalMinor, currency }) => formatMoney(totalMinor, currency),
+    cell: ({ status, totalMinor, currency }) => (
+      <>
+        <StatusBadge status={status} />
+        <Beneath>{formatMoney(totalMinor, currency)}</Beneath>
+      </>
+    ),
   },
 ];
 

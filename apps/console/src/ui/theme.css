@@ -83,6 +83,11 @@ body {
   --input-bg: var(--raised);
 }
 
+:is(.mantine-Radio-radio, .mantine-Checkbox-input):not(:checked, [data-error]) {
+  border-color: var(--outline);
+  background: var(--raised);
+}
+
 .mantine-Modal-content,
 .mantine-Modal-header {
   background: var(--raised);

@@ -80,7 +80,7 @@ export function BaseMap({ label, height, fit, fitKey, zoomsOnScroll = false, chi
   }, [map, tiles]);
 
   const showAll = useEffectEvent(() =>
-    map?.fitBounds(L.latLngBounds(fit), { padding: [36, 36], maxZoom: 15, animate: false }),
+    map?.fitBounds(L.latLngBounds(fit), { padding: [24, 24], maxZoom: 15, animate: false }),
   );
   const view = map && fit.length > 0 ? `view ${fitKey}` : null;
   useEffect(() => void (view && showAll()), [view]);

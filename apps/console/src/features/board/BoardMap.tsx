@@ -1,8 +1,8 @@
 import type { Board, BoardTask } from '@errand/contract';
 import { t } from '@errand/messages';
 import { tc } from '@errand/messages/console';
-import { Group, Paper, Text } from '@mantine/core';
-import { Fragment, type ReactNode } from 'react';
+import { Checkbox, Group, Paper } from '@mantine/core';
+import { Fragment, type ReactNode, useState } from 'react';
 import { useNavigate } from 'react-router';
 import { AreaOutline, outlinePoints } from '@/components/map/AreaOutline';
 import { BaseMap } from '@/components/map/BaseMap';
@@ -12,28 +12,33 @@ import { alertWords, statusTones, taskHref } from '@/components/taskParts';
 import { useAreaChoice } from '@/data/areas';
 import classes from './Board.module.css';
 
-function Legend(): ReactNode {
-  const faces = {
-    task: <PinFace tone="neutral" size={14} />,
-    alert: (
-      <PinFace tone="danger" size={20}>
-        !
-      </PinFace>
-    ),
-    partner: <PinFace {...partnerFace} size={20} />,
-    online: <PinFace tone="accent" look="haze" size={16} />,
-  };
+const layers = ['tasks', 'partners', 'online'] as const;
+const faces = {
+  tasks: <PinFace tone="warning" size={14} />,
+  partners: <PinFace {...partnerFace} size={20} />,
+  online: <PinFace tone="accent" look="haze" size={16} />,
+};
+
+/** The legend, which also thins out a crowded map. */
+function LayerSwitches({ shown, onChange }: { shown: string[]; onChange(shown: string[]): void }): ReactNode {
   return (
-    <Group gap={12} px="sm" py={8} style={{ rowGap: 2, borderTop: '1px solid var(--line)' }}>
-      {(['task', 'alert', 'partner', 'online'] as const).map((kind) => (
-        <Group key={kind} gap={4}>
-          {faces[kind]}
-          <Text size="xs" c="dimmed">
-            {tc(`board.legend.${kind}`)}
-          </Text>
-        </Group>
-      ))}
-    </Group>
+    <Checkbox.Group value={shown} onChange={onChange} aria-label={tc('board.layers')}>
+      <Group gap="xs" justify="space-between" p="sm" style={{ borderTop: '1px solid var(--line)' }}>
+        {layers.map((layer) => (
+          <Checkbox
+            key={layer}
+            value={layer}
+            size="xs"
+            label={
+              <Group component="span" gap={4} h={16} wrap="nowrap">
+                {tc(`board.layer.${layer}`)}
+                {faces[layer]}
+              </Group>
+            }
+          />
+        ))}
+      </Group>
+    </Checkbox.Group>
   );
 }
 
@@ -47,6 +52,7 @@ interface BoardMapProps {
 export function BoardMap({ tasks, localities, markedId, onPoint }: BoardMapProps): ReactNode {
   const navigate = useNavigate();
   const { area, areas = [] } = useAreaChoice();
+  const [shown, setShown] = useState<string[]>([...layers]);
   const shownAreas = area ? [area] : areas;
 
   function pinsOf(task: BoardTask): ReactNode {
@@ -54,13 +60,13 @@ export function BoardMap({ tasks, localities, markedId, onPoint }: BoardMapProps
     const isAlert = alerts.length > 0;
     return (
       <Fragment key={`${id} ${isAlert}`}>
-        <PartnerPin task={task} isMarked={id === markedId} />
-        {firstStop && (
+        {shown.includes('partners') && <PartnerPin task={task} isMarked={id === markedId} />}
+        {shown.includes('tasks') && firstStop && (
           <Pin
             at={firstStop}
             label={tc('board.pin', { reference, state: isAlert ? alertWords(alerts) : t(`status.${status}`) })}
             tone={isAlert ? 'danger' : statusTones[status]}
-            size={isAlert ? 24 : 16}
+            size={isAlert ? 22 : 14}
             level={isAlert ? 3 : 2}
             isMarked={id === markedId}
             onOpen={() => navigate(taskHref(task))}
@@ -85,21 +91,22 @@ export function BoardMap({ tasks, localities, markedId, onPoint }: BoardMapProps
         {shownAreas.map(({ id, outline }) => (
           <AreaOutline key={id} outline={outline} />
         ))}
-        {localities.map(({ name, partners: count, ...at }) => (
-          <Pin
-            key={`${name} ${at.lat}`}
-            at={at}
-            label={tc('board.onlineIn', { name, count })}
-            tone="accent"
-            look="haze"
-            size={32}
-          >
-            {count}
-          </Pin>
-        ))}
+        {shown.includes('online') &&
+          localities.map(({ name, partners: count, ...at }) => (
+            <Pin
+              key={`${name} ${at.lat}`}
+              at={at}
+              label={tc('board.onlineIn', { name, count })}
+              tone="accent"
+              look="haze"
+              size={26}
+            >
+              {count}
+            </Pin>
+          ))}
         {tasks.map(pinsOf)}
       </BaseMap>
-      <Legend />
+      <LayerSwitches shown={shown} onChange={setShown} />
     </Paper>
   );
 }

@@ -1,7 +1,7 @@
 import type { TaskFile } from '@errand/contract';
 import { formatMoney, t } from '@errand/messages';
 import { tc } from '@errand/messages/console';
-import { Anchor, Box, Button, Divider, Group, Stack, Text, Title } from '@mantine/core';
+import { Anchor, Box, Button, Group, Stack, Text, Title } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { Check } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -14,6 +14,7 @@ import { awaitsReview } from '@/data/reviews';
 import { useApi } from '@/data/useApi';
 import { useCommand } from '@/data/useCommand';
 import { RejectDialog } from './RejectDialog';
+import classes from './Reviews.module.css';
 
 function Decision({ file, onDone }: { file: TaskFile; onDone(): void }): ReactNode {
   const { id: taskId, version, reference, status } = file.task;
@@ -88,8 +89,9 @@ export function Review({ taskId, onDone }: { taskId: string; onDone(): void }): 
                 </Anchor>
               </Group>
               <Errand file={file} />
-              <Divider />
-              <Decision file={file} onDone={onDone} />
+              <Stack gap="sm" className={classes.decision}>
+                <Decision file={file} onDone={onDone} />
+              </Stack>
             </Stack>
           );
         }}

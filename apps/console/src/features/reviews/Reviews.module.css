@@ -38,3 +38,12 @@
 .item[aria-current="true"] {
   box-shadow: inset 3px 0 var(--accent);
 }
+
+.decision {
+  position: sticky;
+  bottom: 0;
+  margin: 0 calc(-1 * var(--mantine-spacing-md)) calc(-1 * var(--mantine-spacing-md));
+  padding: var(--mantine-spacing-sm) var(--mantine-spacing-md);
+  border-top: 1px solid var(--line);
+  background: var(--raised);
+}

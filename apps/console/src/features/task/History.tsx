@@ -18,10 +18,10 @@ export function TaskTimeline({ file: { task, events } }: { file: TaskFile }): Re
   ];
   return (
     <Panel title={tc('taskFile.timeline')}>
-      <Timeline active={story.length} bulletSize={10} lineWidth={1} mt={6}>
+      <Timeline active={story.length} bulletSize={10} lineWidth={2} mt={6}>
         {story.map(({ seq, words, by, at }, index) => (
-          <Timeline.Item key={seq} mt={index === 0 ? 0 : 12}>
-            <Box mt={-5} ml={-12}>
+          <Timeline.Item key={seq} mt={index === 0 ? 0 : 8}>
+            <Box pos="relative" top={-5} ml={4}>
               <Text fw={index === story.length - 1 ? 600 : 400}>{words}</Text>
               <Byline who={tc(`taskFile.by.${by}`)} at={at} />
             </Box>

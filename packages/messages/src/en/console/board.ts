@@ -18,5 +18,6 @@ export const board = {
   online: 'Partners online',
   onlineIn: '{{name}}: {{count}} online',
   nobodyOnline: 'Nobody is online, so new bookings will wait for a partner.',
-  legend: { task: 'Task', alert: 'Needs a person', partner: 'Its partner', online: 'Online nearby' },
+  layers: 'Show on the map',
+  layer: { tasks: 'Tasks', partners: 'On a task', online: 'Online' },
 } as const;

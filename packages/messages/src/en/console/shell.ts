@@ -75,10 +75,9 @@ export const signIn = {
 export const tasks = {
   reference: '#{{reference}}',
   task: 'Task',
-  status: 'Status',
-  people: 'Customer and partner',
-  when: 'When and where',
-  total: 'Total',
+  people: 'Customer, partner',
+  when: 'When, where',
+  statusAndTotal: 'Status, total',
   noPartner: 'No partner',
   scheduled: 'Scheduled',
 } as const;

@@ -49,7 +49,7 @@ function PartnerPicker({ intervention: { action, seen }, field }: PartnerPickerP
         value={typed}
         onChange={(event) => narrow(event.currentTarget.value)}
       />
-      <Stack gap={10} my={6} p="sm" h={150} bdrs="md" bd="1px solid var(--line)" style={{ overflowY: 'auto' }}>
+      <Stack gap={10} my={6} p="sm" h={140} bdrs="md" bd="1px solid var(--line)" style={{ overflowY: 'auto' }}>
         {action === 'reassign' && <Radio value={BACK_TO_SEARCH} label={tc('intervene.backToSearch')} />}
         <Loaded query={query}>
           {({ partners }) => {
