@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { createClient } from './index';
+
+const problem = (status: number, code: string) => Response.json({ status, code, title: '', details: {} }, { status });
+
+/** Gives how a command ends when its first try gets this answer, and the key of each try. */
+async function afterFirstAnswer(answer: Response) {
+  const keys = [];
+  const fetch = async (_url, { headers }) =>
+    keys.push(headers['idempotency-key']) === 1 ? answer : Response.json({ isOnline: false, offers: [] });
+  const { api } = createClient({ baseUrl: 'http://127.0.0.1', newId: randomUUID, fetch });
+  return { outcome: await api.goOffline().catch((error) => error.code), keys };
+}
+
+test.each([
+  ['the server’s 503', problem(503, 'unavailable')],
+  ['a proxy’s error in JSON', Response.json({ message: 'No healthy upstream' }, { status: 502 })],
+  ['a proxy’s error page', new Response('<h1>Service Unavailable</h1>', { status: 503 })],
+])('%s is tried again with the same key', async (_, answer) => {
+  const { outcome, keys } = await afterFirstAnswer(answer);
+  expect(outcome).toEqual({ isOnline: false, offers: [] });
+  expect(keys).toEqual([expect.any(String), keys[0]]);
+});
+
+test('a refusal is not tried again', async () => {
+  const { outcome, keys } = await afterFirstAnswer(problem(403, 'forbidden'));
+  expect([outcome, keys.length]).toEqual(['forbidden', 1]);
+});
