@@ -169,7 +169,8 @@ class Simulation {
       for (let tries = 0; tries < 3 && !staff.userId; tries++) await signIn.begin(this.sceneOf(staff));
       for (const { id } of (await staff.client.api.getBoard()).attention) before.add(id);
     };
-    await Promise.all([look(), this.network.drain()]);
+    void look();
+    await this.network.drain();
 
     for (const { row } of this.oracle.facts.tasks.values()) {
       const isUnfinished = this.oracle.facts.unfinished.has(row.id);

@@ -60,7 +60,7 @@ const pry: Action = {
   weight: 2,
   begin(scene) {
     const { phone, dice, userId } = scene;
-    const hasHeld = (id: string): boolean => scene.oracle.facts.users.get(userId)?.taskIds.has(id) ?? false;
+    const hasHeld = (id: string): boolean => scene.oracle.facts.was(id, 0, (row) => row.partner_id === userId);
     const task =
       (dice.chance(0.5) && anyTask(scene, ({ id }) => hasHeld(id) && !phone.tasks.has(id))) || anyTask(scene);
     if (!task || phone.tasks.has(task.id)) return null;

@@ -20,7 +20,8 @@ export interface UserFacts {
   id: string;
   role: string;
   deletedTurn: number;
-  taskIds: Set<string>;
+  /** Latest last. A task is listed again at each of its moves. */
+  taskIds: string[];
 }
 
 /** What has been committed, with enough of its history to judge a reply that was begun some turns ago. */
@@ -51,7 +52,7 @@ export class Facts {
       this.sessions.set(row.id, { userId: row.user_id, untilTurn: isDeleted ? turn : Infinity });
     if (table === 'tasks') this.applyTask(row, turn);
     if (table === 'users') {
-      const user = this.users.get(row.id) ?? { id: row.id, role: row.role, deletedTurn: Infinity, taskIds: new Set() };
+      const user = this.users.get(row.id) ?? { id: row.id, role: row.role, deletedTurn: Infinity, taskIds: [] };
       this.users.set(row.id, Object.assign(user, { role: row.role }, row.deleted_at && { deletedTurn: turn }));
     }
   }
@@ -62,9 +63,9 @@ export class Facts {
     if (last?.row.status !== row.status) {
       if (last) last.untilTurn = turn;
       phases.push({ row, untilTurn: Infinity });
+      for (const userId of [row.customer_id, row.partner_id]) this.users.get(userId ?? '')?.taskIds.push(row.id);
     }
     this.tasks.set(row.id, { row, phases });
-    for (const userId of [row.customer_id, row.partner_id]) this.users.get(userId ?? '')?.taskIds.add(row.id);
     if (row.status === 'draft' || ENDED.includes(row.status)) this.unfinished.delete(row.id);
     else this.unfinished.set(row.id, row);
   }

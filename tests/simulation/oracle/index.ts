@@ -83,10 +83,11 @@ export class Oracle {
     const sinceTurn = strand.firstTurn;
     const relayedSinceTurn = Math.min(sinceTurn, unawareSince);
     const name = strand.request?.name;
-    // These two name the caller's own number before there is a session.
-    if (via === 'reply' && (name === 'requestCode' || name === 'signIn')) return;
-    const isSignedIn = !session || session.untilTurn >= relayedSinceTurn || name === 'reportCrash';
+    // These two give the caller's own number and name before there is a session.
+    const isSigningIn = via === 'reply' && (name === 'requestCode' || name === 'signIn');
+    const isSignedIn = !session || session.untilTurn >= relayedSinceTurn || isSigningIn || name === 'reportCrash';
     journal.require(isSignedIn, () => `A token that had ended was still sent ${text.slice(0, 200)}`);
-    this.privacy.check(text, { user: session?.user, sinceTurn, relayedSinceTurn });
+    const judged = isSigningIn ? text.replace(/\+91\d{10}|private-\d+/g, '') : text;
+    this.privacy.check(judged, { user: session?.user, sinceTurn, relayedSinceTurn });
   }
 }

@@ -71,7 +71,7 @@ export class Privacy {
   }
 
   private anyTask(user: UserFacts | undefined, sinceTurn: number, test: (task: Row<'tasks'>) => boolean): boolean {
-    return [...(user?.taskIds ?? [])].findLast((id) => this.facts.was(id, sinceTurn, test)) !== undefined;
+    return user?.taskIds.findLast((id) => this.facts.was(id, sinceTurn, test)) !== undefined;
   }
 
   private maySeeCode(code: string | undefined, { user, sinceTurn }: Reader): boolean {
