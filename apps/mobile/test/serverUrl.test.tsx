@@ -1,7 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 
 function serverUrlWith(scriptURL, settings) {
-  let url;
+  let url = '';
   jest.isolateModules(() => {
     jest.spyOn(require('react-native').NativeModules.SourceCode, 'getConstants').mockReturnValue({ scriptURL });
     Object.assign(process.env, { EXPO_PUBLIC_SERVER_URL: '', EXPO_PUBLIC_SERVER_PORT: '', ...settings });
