@@ -88,6 +88,7 @@ body {
   background: var(--raised);
 }
 
+.mantine-Notification-root,
 .mantine-Modal-content,
 .mantine-Modal-header {
   background: var(--raised);
@@ -97,6 +98,7 @@ body {
   border: 1px solid var(--line);
 }
 
+.mantine-Notification-description,
 .mantine-Alert-message {
   color: var(--text);
 }
