@@ -41,6 +41,11 @@ export async function serveLive(app: FastifyInstance, context: LiveContext): Pro
       for (const socket of app.websocketServer.clients) socket.terminate();
     },
   });
+  // An upgrade refused by a hook ahead of the library's own belongs to nobody, and would stay open for good.
+  app.addHook('onResponse', (request, _reply, done) => {
+    if (request.headers.upgrade && request.ws === null) request.raw.socket.destroy();
+    done();
+  });
   app.get(LIVE_PATH, { websocket: true }, (socket, request) => {
     const connection = new Connection(context, socket, seats, networkOf(request.ip));
     connections.add(connection);

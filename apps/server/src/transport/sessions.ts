@@ -21,6 +21,14 @@ function signingKey({ settings }: Services): Uint8Array {
 /** Past the most that an account may have, the one longest unused makes way. */
 export async function startSession(work: Work, userId: string): Promise<string> {
   const { tx, now, random, settings } = work;
+  // Held, so that the account cannot be removed in between this and its new session.
+  const { role } = await tx
+    .selectFrom('users')
+    .select('role')
+    .where('id', '=', userId)
+    .where('deleted_at', 'is', null)
+    .forShare()
+    .executeTakeFirstOrThrow(() => new Refusal('forbidden'));
   const surplus = await tx
     .selectFrom('sessions')
     .select('id')
@@ -31,7 +39,6 @@ export async function startSession(work: Work, userId: string): Promise<string> 
     .execute();
   for (const session of surplus) await endSessions(work, userId, session.id);
 
-  const { role } = await tx.selectFrom('users').select('role').where('id', '=', userId).executeTakeFirstOrThrow();
   const id = random.id();
   const expiresAt = expiryOf(sessionLife(settings, role), now, now);
   await tx

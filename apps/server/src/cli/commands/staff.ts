@@ -1,21 +1,24 @@
 import type { Command } from 'commander';
+import type { Db } from '../../db/database';
 import { readIdentifier } from '../../features/accounts/identifier';
-import { ensureUser } from '../../features/accounts/users';
+import { ensureUser, setStaffRemoved } from '../../features/accounts/users';
 import { areaDirectory } from '../../geography/area-directory';
+import type { Identifier } from '../../providers/codes/code-sender';
 import { secureRandom } from '../../providers/random';
 import { withDatabase } from '../database';
 import { printResult, refuseCommand } from '../output';
 
+function readTyped(db: Db, identifier: string): Promise<Identifier> {
+  return readIdentifier(db, { areas: areaDirectory({ needsConfirmedRates: false }) }, { identifier });
+}
+
 async function addStaff(typed: string): Promise<void> {
   await withDatabase(async (db) => {
-    const identifier = await readIdentifier(
-      db,
-      { areas: areaDirectory({ needsConfirmedRates: false }) },
-      { identifier: typed },
-    );
-    const { id, role } = await db
-      .transaction()
-      .execute((tx) => ensureUser({ tx, now: new Date(), random: secureRandom }, identifier, 'staff'));
+    const identifier = await readTyped(db, typed);
+    const { id, role } = await db.transaction().execute(async (tx) => {
+      await setStaffRemoved(tx, identifier, null);
+      return ensureUser({ tx, now: new Date(), random: secureRandom }, identifier, 'staff');
+    });
     if (role !== 'staff') {
       throw refuseCommand(
         'identifier_taken',
@@ -26,12 +29,25 @@ async function addStaff(typed: string): Promise<void> {
   });
 }
 
+async function removeStaff(typed: string): Promise<void> {
+  await withDatabase(async (db) => {
+    const identifier = await readTyped(db, typed);
+    const isStaff = await db.transaction().execute((tx) => setStaffRemoved(tx, identifier, new Date()));
+    if (!isStaff) throw refuseCommand('not_found', `No staff account has ${identifier.value}.`);
+    printResult({ identifier: identifier.value }, `${identifier.value} is signed out and can no longer sign in.`);
+  });
+}
+
 export function addStaffCommand(program: Command): void {
-  program
-    .command('staff')
-    .description('manage staff accounts')
+  const staff = program.command('staff').description('manage staff accounts');
+  staff
     .command('add')
-    .description('make a staff account')
+    .description('make a staff account, or bring back one that was removed')
     .argument('<phone-or-email>', 'where its sign-in codes go')
     .action(addStaff);
+  staff
+    .command('remove')
+    .description('sign a staff account out everywhere, and bar it from signing in')
+    .argument('<phone-or-email>', 'one that it signs in with')
+    .action(removeStaff);
 }

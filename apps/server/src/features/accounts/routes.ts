@@ -5,6 +5,7 @@ import { transact } from '../../events/work';
 import type { Actor } from '../../runtime/actor';
 import type { Services } from '../../runtime/services';
 import { lockAccount } from '../../tasks/account-lock';
+import { goOffline } from '../../tasks/offers';
 import { command, type Route, replyNothing, route } from '../../transport/route';
 import { endSessions, issueToken, startSession } from '../../transport/sessions';
 import { deleteFamilyMember, listFamily, saveFamilyMember } from './family';
@@ -59,7 +60,11 @@ export const accountRoutes: Route[] = [
   }),
 
   route('signOut', async (services, { actor }) => {
-    await transact(services, (work) => endSessions(work, actor.userId, actor.sessionId));
+    await transact(services, async (work) => {
+      // Or offers would wait on a phone that can no longer show them.
+      if (actor.role === 'partner') await goOffline(work, actor.userId);
+      await endSessions(work, actor.userId, actor.sessionId);
+    });
     return {};
   }),
 

@@ -52,6 +52,19 @@ export async function isSuspended(tx: Db, userId: string): Promise<boolean> {
   return partner?.standing === 'suspended';
 }
 
+/** Removed staff keep their identifier, by which the audit log names them. Tells whether the account is staff's. */
+export async function setStaffRemoved(tx: Db, { kind, value }: Identifier, removedAt: Date | null): Promise<boolean> {
+  const staff = await tx
+    .updateTable('users')
+    .set({ deleted_at: removedAt })
+    .where(kind, '=', value)
+    .where('role', '=', 'staff')
+    .returning('id')
+    .executeTakeFirst();
+  if (staff && removedAt) await tx.deleteFrom('sessions').where('user_id', '=', staff.id).execute();
+  return staff !== undefined;
+}
+
 export async function attachIdentifier({ tx }: Work, userId: string, identifier: Identifier): Promise<void> {
   if (await findUser(tx, identifier)) throw new Refusal('identifier_taken');
   await tx

@@ -1,5 +1,6 @@
 import { extname } from 'node:path';
 import { importRefusal, unreadable } from './import-refusal';
+import { refuseSwellingJson } from './json-bulk';
 
 /** A file as the command line or an upload hands it over. Only the name's last part matters. */
 export interface ImportFile {
@@ -51,6 +52,7 @@ export function isNamedAsJson(name: string): boolean {
 }
 
 export function parseJson(name: string, text: string, expected: string): unknown {
+  refuseSwellingJson(name, text);
   try {
     return JSON.parse(text);
   } catch (error) {

@@ -1,0 +1,22 @@
+import { afterAll } from 'vitest';
+import { requestFor, sendRaw } from '../support/raw-http';
+import { startWorld } from '../support/world';
+import { endpointRules } from './rules';
+import { furnishTown } from './town';
+import { watchRows } from './watch-rows';
+
+/** A furnished town in which every request meets the same state, whatever the one before it did. */
+export async function useTown(options = {}) {
+  const world = await startWorld(options);
+  afterAll(() => world.stop());
+  const town = await furnishTown(world);
+  const undoChanges = await watchRows(world);
+
+  /** Gives the reply, with the rows that the request changed. */
+  async function attempt(request) {
+    const reply = await sendRaw(world.url, request);
+    return { ...reply, changes: await undoChanges() };
+  }
+  const callAs = (caller: string, name: string, input) => attempt(requestFor(name, input, town.people[caller].token));
+  return { world, town, rules: endpointRules(town), undoChanges, attempt, callAs };
+}
