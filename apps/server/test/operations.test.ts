@@ -80,6 +80,20 @@ test('staff see idle partners only as counts, and a position only while the cust
   expect(JSON.stringify([board, await file()])).not.toContain(String(kmFromMarket(1).lat));
 });
 
+test('handing a task to a partner does not reveal where they last were', async () => {
+  const [customer, partner, staff] = [await world.customer(), await world.partner(), await world.staff()];
+  await world.advance(HOUR_MS);
+  const { id: taskId, version } = await world.book(customer);
+  await staff.api.assignTask({ taskId, version, partnerId: partner.id, reason: 'They rang in' });
+  const seen = async () => [
+    (await customer.api.getPartnerPosition({ taskId })).position,
+    (await staff.api.getTaskFile({ taskId })).summary.partnerPosition,
+  ];
+  expect(await seen()).toEqual([null, null]);
+  await partner.api.goOnline(kmFromMarket(2));
+  expect(await seen()).toMatchObject([kmFromMarket(2), kmFromMarket(2)]);
+});
+
 test('tasks are found by reference, name or phone as people type them, a page at a time', async () => {
   const [staff, other] = [await world.staff(), await world.customer({ name: 'Someone Else' })];
   const customer = await world.customer({ name: '100% Test_Name', identifier: '+919876543210' });

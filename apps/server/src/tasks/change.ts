@@ -1,5 +1,15 @@
 import { type FeedEvent, Refusal } from '@errand/contract';
-import { canMove, endedStatuses, heldStatuses, isAmong, lifecycle, type Move } from '@errand/domain';
+import {
+  canMove,
+  earliest,
+  endedStatuses,
+  heldStatuses,
+  isAmong,
+  lifecycle,
+  type Move,
+  oldestSharedPosition,
+  type TaskStatus,
+} from '@errand/domain';
 import { zonedIso } from '@errand/domain/schedule';
 import type { Selectable } from 'kysely';
 import type { Tables } from '../db/schema';
@@ -79,6 +89,12 @@ export function assertCanMove({ task, actor }: Pick<Change, 'task' | 'actor'>, n
   if (!canMove(task.status, name, actor?.role ?? 'system')) throw new Refusal('not_allowed_now');
 }
 
+function positionsFrom({ task, now }: Change, status: TaskStatus): Date | null {
+  if (!isAmong(status, heldStatuses)) return null;
+  const from = oldestSharedPosition({ status, scheduledAt: task.scheduled_at }, now);
+  return earliest(from, task.positions_from ?? from);
+}
+
 /** The only way that a status changes. A move drops the task's timer unless the patch sets a new one. */
 export async function move(change: Change, name: Move, patch: TaskPatch = {}): Promise<void> {
   assertCanMove(change, name);
@@ -87,6 +103,7 @@ export async function move(change: Change, name: Move, patch: TaskPatch = {}): P
   if (isLetGo) await closeCallOfTask(change, change.task.id);
   await write(change, name, {
     due_at: null,
+    positions_from: positionsFrom(change, status),
     ended_at: isAmong(status, endedStatuses) ? change.now : null,
     ...patch,
     status,

@@ -33,3 +33,8 @@ export function hurrySearchesWaitingOn(work: Work, partnerId: string): Promise<v
     sql`id in (select task_id from offers where partner_id = ${partnerId} and status = 'open')`,
   );
 }
+
+export async function goOffline(work: Work, partnerId: string): Promise<void> {
+  await work.tx.updateTable('partner_profiles').set({ is_online: false }).where('user_id', '=', partnerId).execute();
+  await hurrySearchesWaitingOn(work, partnerId);
+}

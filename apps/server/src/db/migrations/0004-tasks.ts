@@ -33,6 +33,7 @@ create table tasks (
   planned_start timestamptz,
   planned_end timestamptz,
   set_off_by timestamptz,
+  positions_from timestamptz,
   completion_code text check (completion_code ~ '^[0-9]{4}$'),
   code_failures integer not null default 0,
   code_failed_at timestamptz,

@@ -37,6 +37,8 @@ export interface TaskTables {
     planned_start: Date | null;
     planned_end: Date | null;
     set_off_by: Date | null;
+    /** The partner's positions taken from then on are shared. Null while nobody holds the task. */
+    positions_from: Date | null;
     completion_code: string | null;
     code_failures: Generated<number>;
     code_failed_at: Date | null;

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Work } from '../../events/work';
 import type { Actor } from '../../runtime/actor';
 import type { Services } from '../../runtime/services';
-import { hurrySearches, hurrySearchesWaitingOn } from '../../tasks/offers';
+import { hurrySearches } from '../../tasks/offers';
 import { loadTask } from '../../tasks/task-record';
 import { viewOffer } from './offer-view';
 import { isWithinReach } from './reach';
@@ -22,11 +22,6 @@ export async function goOnline(work: Work, partnerId: string, point: LatLng): Pr
     work,
     sql`exists (select from stops where task_id = tasks.id and seq = 0 and ${isWithinReach(point)})`,
   );
-}
-
-export async function goOffline(work: Work, partnerId: string): Promise<void> {
-  await work.tx.updateTable('partner_profiles').set({ is_online: false }).where('user_id', '=', partnerId).execute();
-  await hurrySearchesWaitingOn(work, partnerId);
 }
 
 export async function readDuty({ db, clock }: Services, { actor }: { actor: Actor }): Promise<Duty> {

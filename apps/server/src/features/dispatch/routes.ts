@@ -1,8 +1,9 @@
 import { lockTask } from '../../tasks/change';
 import { takeBack } from '../../tasks/handover';
+import { goOffline } from '../../tasks/offers';
 import { command, type Route, replyNothing, replyTask, route } from '../../transport/route';
 import { acceptOffer, declineOffer } from './assignment';
-import { goOffline, goOnline, readDuty } from './duty';
+import { goOnline, readDuty } from './duty';
 
 export const dispatchRoutes: Route[] = [
   route('getDuty', readDuty),

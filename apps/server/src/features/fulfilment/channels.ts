@@ -1,5 +1,4 @@
 import { type Position, Refusal } from '@errand/contract';
-import { positionSharedFrom } from '@errand/domain';
 import { anyOf } from '../../db/any-of';
 import type { Db } from '../../db/database';
 import type { Channel } from '../../events/channel';
@@ -24,7 +23,7 @@ export const taskChannel: Channel<'task'> = {
 
 /** The position if the customer may see it: taken, and not only asked for, inside the task's window. */
 function ifShared(task: TaskRecord, position: Position | null | undefined): Position | null {
-  const from = positionSharedFrom({ status: task.status, scheduledAt: task.scheduled_at });
+  const from = task.positions_from;
   return position && from && new Date(position.at) >= from ? position : null;
 }
 

@@ -1,5 +1,4 @@
 import type { Alert, BoardTask } from '@errand/contract';
-import { positionSharedFrom } from '@errand/domain';
 import { zonedIso } from '@errand/domain/schedule';
 import { anyOf } from '../../db/any-of';
 import type { Services } from '../../runtime/services';
@@ -18,7 +17,14 @@ export async function boardTasks({ db, clock }: Services, taskIds: string[]): Pr
     .select(['tasks.id', 'version', 'status', 'category', 'description', 'locality', 'currency', 'area_id as areaId'])
     .select(['total as totalMinor', 'customer.name as customerName', 'partner.name as partnerName'])
     .select(['matched_exclusions as matchedExclusions', 'number', 'timezone', 'scheduled_at', 'created_at'])
-    .select(['stops.lat', 'stops.lng', 'seen.lat as seenLat', 'seen.lng as seenLng', 'seen_at'])
+    .select([
+      'stops.lat',
+      'stops.lng',
+      'seen.lat as seenLat',
+      'seen.lng as seenLng',
+      'seen_at',
+      'positions_from as sharedFrom',
+    ])
     .where('tasks.id', '=', anyOf(taskIds))
     .execute();
   const raised = await db
@@ -30,21 +36,34 @@ export async function boardTasks({ db, clock }: Services, taskIds: string[]): Pr
     raised.flatMap((row) => (row.task_id === taskId ? [row.alert] : [])).sort(byUrgency);
 
   return rows
-    .map(({ number, timezone, scheduled_at, created_at, lat, lng, seenLat, seenLng, seen_at, ...row }): BoardTask => {
-      const sharedFrom = positionSharedFrom({ status: row.status, scheduledAt: scheduled_at });
-      const isShared = sharedFrom !== null && seen_at !== null && seen_at >= sharedFrom;
-      return {
-        ...row,
-        reference: String(number),
-        scheduledAt: scheduled_at && zonedIso(scheduled_at, timezone),
-        createdAt: zonedIso(created_at, timezone),
-        firstStop: lat === null || lng === null ? null : { lat, lng },
-        partnerPosition:
-          isShared && seenLat !== null && seenLng !== null
-            ? { lat: seenLat, lng: seenLng, at: seen_at.toISOString() }
-            : null,
-        alerts: alertsOf(row.id),
-      };
-    })
+    .map(
+      ({
+        number,
+        timezone,
+        scheduled_at,
+        created_at,
+        lat,
+        lng,
+        seenLat,
+        seenLng,
+        seen_at,
+        sharedFrom,
+        ...row
+      }): BoardTask => {
+        const isShared = sharedFrom !== null && seen_at !== null && seen_at >= sharedFrom;
+        return {
+          ...row,
+          reference: String(number),
+          scheduledAt: scheduled_at && zonedIso(scheduled_at, timezone),
+          createdAt: zonedIso(created_at, timezone),
+          firstStop: lat === null || lng === null ? null : { lat, lng },
+          partnerPosition:
+            isShared && seenLat !== null && seenLng !== null
+              ? { lat: seenLat, lng: seenLng, at: seen_at.toISOString() }
+              : null,
+          alerts: alertsOf(row.id),
+        };
+      },
+    )
     .sort((a, b) => taskIds.indexOf(a.id) - taskIds.indexOf(b.id));
 }
