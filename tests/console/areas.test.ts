@@ -92,7 +92,7 @@ test('an edit is neither lost by leaving nor saved over a colleague’s', async 
   await page.keyboard.press('Enter');
   await press(page, 'Save keywords');
   await see(page, 'The keywords were saved.');
-  await page.getByText('Pause bookings').click();
+  await page.getByRole('switch', { name: 'Pause bookings' }).click();
   await see(page, 'Bookings are paused.');
   expect(await latestArea(staff)).toMatchObject({
     hours: { openMinute: 420, closeMinute: 120 },
