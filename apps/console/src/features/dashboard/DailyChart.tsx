@@ -19,6 +19,7 @@ export function DailyChart({ measure, days }: { measure: Measure; days: Dashboar
     gridColor: 'var(--line)',
     textColor: 'var(--muted)',
     strokeDasharray: 0,
+    gridProps: { syncWithTicks: true },
     xAxisProps: { minTickGap: 32 },
     yAxisProps: { width: 'auto', interval: 0, padding: { top: 10 }, ...axis },
   } as const;
