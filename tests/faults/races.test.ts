@@ -134,13 +134,21 @@ test('two payout runs at once pay each earning once, and a run is marked paid on
 });
 
 test('deleting an account while it books leaves a booking, or no details and no money kept', async () => {
-  const customers = await Promise.all(Array.from({ length: ROUNDS }, cluster.customer));
-  for (const [round, customer] of customers.entries()) {
+  const outcomes = [];
+  for (let round = 0; round < ROUNDS; round++) {
+    const customer = await cluster.customer();
     const order = await checkout(customer, await customer.api.saveDraft(draftInput()));
-    const booking = [confirm(customer.on[0], order), customer.on[0].api.saveDraft(draftInput())].map(refusal);
-    // Each read lets the booking get a little further first.
-    for (let read = 0; read < round % 6; read++) await customer.on[1].api.getAccount();
-    const [deletion, ...booked] = await Promise.all([refusal(customer.on[1].api.deleteAccount()), ...booking]);
+    const afterReads = async (reads, act) => {
+      for (let read = 0; read < reads; read++) await customer.api.getAccount();
+      return act();
+    };
+    // From the deletion two reads ahead to the booking two reads ahead.
+    const lead = (round % 5) - 2;
+    const [deletion, ...booked] = await Promise.all([
+      refusal(afterReads(lead, customer.on[1].api.deleteAccount)),
+      refusal(afterReads(-lead, () => confirm(customer.on[0], order))),
+      refusal(afterReads(-lead, () => customer.on[0].api.saveDraft(draftInput()))),
+    ]);
 
     const stops = await cluster.query(sql`
       select from stops join tasks on tasks.id = task_id where customer_id = ${customer.id}`);
@@ -150,9 +158,9 @@ test('deleting an account while it books leaves a booking, or no details and no 
     } else {
       expect([deletion, ...booked, stops.length]).toEqual(['account_has_open_task', 'accepted', 'accepted', 4]);
     }
-    Object.assign(customer, { taskId: order.task.id, isDeleted: deletion === 'accepted' });
+    outcomes.push({ taskId: order.task.id, isDeleted: deletion === 'accepted' });
   }
-  for (const { taskId, isDeleted } of customers) {
+  for (const { taskId, isDeleted } of outcomes) {
     expect(isDeleted ? [[], [[11700, 11700]]] : [[[11700, 0]]]).toContainEqual(await cluster.providerBooks(taskId));
   }
 });

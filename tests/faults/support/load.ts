@@ -136,7 +136,11 @@ export async function startLoad(cluster, size: { customers: number; partners: nu
     }
   }
 
-  const several = (length, make) => Promise.all(Array.from({ length }, (_, index) => make(index).then(withOutbox)));
+  async function several(count, enrol) {
+    const people = [];
+    while (people.length < count) people.push(await withOutbox(await enrol(people.length)));
+    return people;
+  }
   const customers = await several(size.customers, cluster.customer);
   const partners = await several(size.partners, (index) => cluster.partner(1 + index / 4));
   const feeds = partners.map((partner) => watch(partner, 'feed', partner.id));
