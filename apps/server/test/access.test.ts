@@ -84,10 +84,10 @@ test('what is someone else’s cannot be reached by naming it in a request of on
     [
       'stranger',
       'saveDraft',
-      { ...ownDraft, photoIds: [], forWhom: 'family', familyMemberId: member.memberId },
+      { ...ownDraft, forWhom: 'family', familyMemberId: member.memberId },
       'family_member_missing',
     ],
-    ['stranger', 'saveDraft', ownDraft, 'photo_missing'],
+    ['stranger', 'saveDraft', { ...ownDraft, photoIds: [taskPhotoId] }, 'photo_missing'],
     ['stranger', 'checkPayment', { taskId: ownDraft.taskId, paymentId: order.paymentId }, 'not_found'],
     ['partner', 'sendMessage', { ...message, photoId: town.documentId }, 'photo_missing'],
     ['partner', 'sendMessage', { ...message, photoId: taskPhotoId }, 'photo_missing'],

@@ -15,7 +15,7 @@ const REQUESTS_PER_SERVER = 1000;
 
 const logged: string[] = [];
 const { world, town, rules, attempt, undoChanges } = await useTown({
-  log: createLog('error', { write: (line) => logged.push(line) }),
+  log: createLog('error', { write: (line) => logged.push(line) && process.stderr.write(line) }),
 });
 afterEach(() => expect(logged.splice(0)).toEqual([]));
 
@@ -47,6 +47,13 @@ test.for(Object.keys(endpoints))('%s takes odd values, or refuses them and chang
   for (const input of pick(wellFormed, isImport ? Math.ceil(RUNS / 10) : RUNS * 2))
     await expectHarmless(requestOf(name, input));
   for (const input of pick(malformed, isImport ? 1 : RUNS)) await expectHarmless(requestOf(name, input));
+});
+
+test('numbers too small or too large for the database never reach it', async () => {
+  for (const name of ['goOnline', 'reportPosition'])
+    expect((await expectHarmless(requestOf(name, { lat: 5e-324, lng: -5e-324 }))).status).toBe(200);
+  const approval = { ...rules.approvePartner.input, application: 2 ** 31 };
+  expect((await expectHarmless(requestOf('approvePartner', approval))).code).toBe('invalid_request');
 });
 
 const withHeaders = (headers) => (request) => ({ ...request, headers: { ...request.headers, ...headers } });

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 import { sql } from 'kysely';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, describe, expect, test } from 'vitest';
@@ -84,6 +86,17 @@ test('the demo answers to no name that a web page could point at it', async () =
     expect(await openSocket(world.url, { host }).ask({ type: 'hello', token: customer.token })).toEqual({
       closed: 1006,
     });
+  }
+});
+
+test('a socket that is refused before it opens is closed, though its caller holds on', async () => {
+  for (const [path, host] of [
+    ['/v1/live', 'rebound.example'],
+    ['/v1/%zz', 'localhost'],
+  ]) {
+    const caller = connect(new URL(world.url).port, '127.0.0.1');
+    caller.write(`GET ${path} HTTP/1.1\r\nHost: ${host}\r\nConnection: Upgrade\r\nUpgrade: websocket\r\n\r\n`);
+    expect(await text(caller)).toMatch(/^HTTP\/1.1 40[03]/);
   }
 });
 

@@ -9,8 +9,11 @@ const MAX_AMOUNT_MINOR = 2_000_000_000;
 export const AmountMinor = z.int().min(0).max(MAX_AMOUNT_MINOR);
 export const Currency = z.string().length(3);
 
-export const Latitude = z.number().min(-90).max(90);
-export const Longitude = z.number().min(-180).max(180);
+/** Under a millimetre from zero is zero. Postgres refuses arithmetic on the very smallest numbers. */
+const snapToZero = (degrees: number): number => (Math.abs(degrees) < 1e-9 ? 0 : degrees);
+
+export const Latitude = z.number().min(-90).max(90).overwrite(snapToZero);
+export const Longitude = z.number().min(-180).max(180).overwrite(snapToZero);
 export const Point = z.object({ lat: Latitude, lng: Longitude });
 
 /** Postgres can store neither NUL nor half of a surrogate pair. */
@@ -50,6 +53,6 @@ export const Bytes = z.custom<Uint8Array>();
 export const Nothing = z.object({});
 
 /** Where the next page of a list starts. */
-export const Cursor = z.int().min(0);
+export const Cursor = z.int32().min(0);
 /** Why staff did something. */
 export const Reason = text(3, 300);

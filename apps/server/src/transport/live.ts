@@ -9,6 +9,7 @@ import { networkOf } from './network';
 import { recheckActors } from './sessions';
 
 const MAX_FRAME_BYTES = 4096;
+const UPGRADE_TIMEOUT_MS = 2000;
 const BEAT_MS = 30_000;
 const RECHECK_MS = 10_000;
 
@@ -41,11 +42,9 @@ export async function serveLive(app: FastifyInstance, context: LiveContext): Pro
       for (const socket of app.websocketServer.clients) socket.terminate();
     },
   });
-  // An upgrade refused by a hook ahead of the library's own belongs to nobody, and would stay open for good.
-  app.addHook('onResponse', (request, _reply, done) => {
-    if (request.headers.upgrade && request.ws === null) request.raw.socket.destroy();
-    done();
-  });
+  // Node lets go of an upgrade, and the library closes only those that reach its own hook. One that was refused
+  // earlier, or never routed, would stay open for good. Accepting an upgrade clears the timeout.
+  app.server.prependListener('upgrade', ({ socket }) => socket.setTimeout(UPGRADE_TIMEOUT_MS, () => socket.destroy()));
   app.get(LIVE_PATH, { websocket: true }, (socket, request) => {
     const connection = new Connection(context, socket, seats, networkOf(request.ip));
     connections.add(connection);

@@ -57,7 +57,15 @@ function customerRules(town) {
     listSlots: own(CUSTOMERS, { areaId: town.area.id }),
     saveDraft: only(
       'customer',
-      draftInput({ ...details, taskId: draftId, scheduledAt, country: 'IN', forWhom: 'self', familyMemberId: null }),
+      draftInput({
+        ...details,
+        taskId: draftId,
+        scheduledAt,
+        country: 'IN',
+        forWhom: 'self',
+        familyMemberId: null,
+        photoIds: [],
+      }),
     ),
     refreshQuote: only('customer', { taskId: draftId }),
     submitForReview: only('customer', { taskId: town.requestId }),

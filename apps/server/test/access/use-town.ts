@@ -15,6 +15,7 @@ export async function useTown(options = {}) {
   /** Gives the reply, with the rows that the request changed. */
   async function attempt(request) {
     const reply = await sendRaw(world.url, request);
+    await world.services.positions.flush(world.db);
     return { ...reply, changes: await undoChanges() };
   }
   const callAs = (caller: string, name: string, input) => attempt(requestFor(name, input, town.people[caller].token));
