@@ -91,6 +91,7 @@ const partnerActions: Action[] = [
     const userId = dice.pick(town.phones)?.userId;
     return userId ? { userId, reason } : null;
   }),
+  calls('setPartnerPayTo', 0.3, (scene) => ({ partnerId: anyPartnerId(scene), previous: '', payTo: 'a@upi', reason })),
   calls('suspendPartner', 0.4, (scene) => ({ partnerId: anyPartnerId(scene), reason })),
   calls('reinstatePartner', 6, ({ town, dice }) => {
     const barred = dice.pick(town.phones.filter(({ account, userId }) => account?.role === 'partner' && !userId));
