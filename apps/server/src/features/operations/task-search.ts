@@ -1,11 +1,14 @@
 import type { BoardPage, ParsedInputOf } from '@errand/contract';
 import { type RawBuilder, sql } from 'kysely';
+import { anyOf } from '../../db/any-of';
 import { PAGE_SIZE, toPage } from '../../db/paging';
 import { peopleMatching } from '../../db/people-search';
 import { readPhone } from '../../geography/phone';
 import type { Services } from '../../runtime/services';
 import { IS_LIVE, NEEDS_REVIEW } from '../../tasks/statuses';
 import { boardTasks } from './board-tasks';
+
+const FEW_PEOPLE = 200;
 
 async function readPage(
   services: Services,
@@ -34,12 +37,23 @@ async function readPage(
 async function matching({ db, areas }: Services, text: string): Promise<RawBuilder<unknown>> {
   const reference = Number(/^#?(\d{1,12})$/.exec(text)?.[1] ?? 0);
   const phone = readPhone(text, await areas.defaultCountry(db));
-  return sql`id in (
-    with people as ${peopleMatching(text)}
-    select id from tasks where number = ${reference}
-    union all select id from tasks where on_site_phone = ${phone}
-    union all select id from tasks where customer_id in (select id from people)
-    union all select id from tasks where partner_id in (select id from people))`;
+  const people = peopleMatching(text);
+  const { rows } = await sql<{ id: string }>`select id from ${people} as people limit ${FEW_PEOPLE + 1}`.execute(db);
+  const isFew = rows.length <= FEW_PEOPLE;
+  const among = isFew ? sql`= ${anyOf(rows.map(({ id }) => id))}` : sql`in ${people}`;
+  const ways = [
+    sql`number = ${reference}`,
+    sql`on_site_phone = ${phone}`,
+    sql`customer_id ${among}`,
+    sql`partner_id ${among}`,
+  ];
+  // A few people's tasks are gathered from the indexes. For many, walking back from the newest task fills a page sooner.
+  return isFew
+    ? sql`id in (${sql.join(
+        ways.map((way) => sql`select id from tasks where ${way}`),
+        sql` union all `,
+      )})`
+    : sql`(${sql.join(ways, sql` or `)})`;
 }
 
 export async function searchTasks(services: Services, input: ParsedInputOf<'searchTasks'>): Promise<BoardPage> {
