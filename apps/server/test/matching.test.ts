@@ -106,6 +106,19 @@ describe('offers', () => {
     expect(await offered(partner)).toEqual([]);
     expect(await refusal(partner.api.setOff({ taskId }))).toBe('partner_busy');
   });
+
+  test('count a task whose slot has come as one for now', async () => {
+    const [customer, [first, busy]] = [await world.customer(), await partnersAt(1, 2)];
+    const { id: taskId } = await world.bookUntil('assigned', customer, first, {
+      scheduledAt: '2027-01-11T13:00:00+05:30',
+    });
+    await first.api.goOffline();
+    await world.bookUntil('on_task', customer, busy);
+    await wait(3 * HOUR_MS, [busy]);
+    await first.api.giveBack({ taskId });
+    await world.catchUp();
+    expect(await offered(busy)).toEqual([]);
+  });
 });
 
 describe('the search gives up with a full refund and a notice', () => {

@@ -20,7 +20,7 @@ export function isBusyFor(
   const overlaps = sql<SqlBool>`exists (
     select from tasks where partner_id = ${partnerId} and ${IS_HELD}
       and tstzrange(planned_start, planned_end) && tstzrange(${start}, ${end}))`;
-  return task.scheduled_at ? overlaps : sql`(${overlaps} or ${isUnderWay(partnerId)})`;
+  return start > now ? overlaps : sql`(${overlaps} or ${isUnderWay(partnerId)})`;
 }
 
 /** Locks the partner and only then evaluates the condition, so that it sees whatever the lock waited for. */
