@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@errand/domain';
+import { DAY_MS, defaultRates, HOUR_MS, MINUTE_MS } from '@errand/domain';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { confirm, draftInput, kmFromMarket } from './support/errands';
 import { refusal, useWorld } from './support/use-world';
@@ -223,6 +223,21 @@ describe('payouts', () => {
         { amountMinor: 11100, reference: 'NEFT 001' },
       ],
     });
+  });
+
+  test('pay a balance above 2³¹ minor units, which some currencies soon reach', async () => {
+    await world.editArea({ rates: JSON.stringify({ ...defaultRates('INR'), baseFeeMinor: 100_000_000 }) });
+    const { customer, partner, staff, task, taskId } = await town();
+    for (let count = 0; count < 3; count++) {
+      const { extras } = await partner.api.requestExtra({ taskId, amountMinor: 600_000_000, reason: 'Van hire' });
+      await confirm(customer, await customer.api.approveExtra({ taskId, extraId: extras[count].id }));
+    }
+    await partner.api.completeTask({ taskId, code: task.forCustomer.completionCode });
+    for (let count = 0; count < 3; count++) await world.bookUntil('completed', customer, partner);
+    const { runNumber, amountMinor } = await staff.api.makePayoutRun({ currency: 'INR' });
+    await staff.api.markPayoutRunPaid({ runNumber, reference: 'NEFT 002' });
+    expect(amountMinor).toBe(2_200_024_800);
+    expect(await partner.api.listOwnPayouts()).toMatchObject({ balances: [], payouts: [{ amountMinor }] });
   });
 
   test('export as CSV in which a name cannot run as a formula', async () => {

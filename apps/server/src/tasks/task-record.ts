@@ -43,7 +43,7 @@ const SELECT_TASK = `
     (select json_build_object('name', c.name, 'phone', u.phone)
       from users u left join customer_profiles c on c.user_id = u.id where u.id = t.customer_id) as customer,
     (select row_to_json(p) from partner_profiles p where p.user_id = t.partner_id) as partner,
-    (select coalesce(sum(case when l.to_account = 'partner' then l.amount_minor else -l.amount_minor end), 0)
+    (select coalesce(sum(case when l.to_account = 'partner' then l.amount_minor else -l.amount_minor end), 0)::bigint
       from ledger_entries l where l.task_id = t.id and l.partner_id = t.partner_id) as earned_minor,
     (select coalesce(json_agg(r.reporter_id), '[]') from problem_reports r
       where r.task_id = t.id and r.resolved_at is null) as open_reports
@@ -99,6 +99,11 @@ export function firstStop(task: TaskRecord): TaskRecord['stops'][number] {
   const [stop] = task.stops;
   if (!stop) throw new Error(`Task ${task.id} has no stops`);
   return stop;
+}
+
+/** Only the deletion of its customer's account leaves a task with no stops. */
+export function isErased(task: TaskRecord): boolean {
+  return task.stops.length === 0;
 }
 
 export function isTipped({ payments }: TaskRecord): boolean {

@@ -44,7 +44,7 @@ create table ledger_entries (
   reason text not null,
   from_account text not null,
   to_account text not null,
-  amount_minor integer not null check (amount_minor > 0),
+  amount_minor bigint not null check (amount_minor > 0),
   currency text not null,
   at timestamptz not null,
   check (from_account <> to_account),
