@@ -27,7 +27,7 @@ async function appendToFeed(work: Work, userId: string, item: NewFeedItem): Prom
   work.hint(topics.feed(userId), { seq: rows[0]?.seq });
 }
 
-/** Locks are taken in one order everywhere: the task, then the partner, then feeds by id, which is why those come last. */
+/** Locks are taken in one order everywhere: account, task, partner, then feeds by id, which is why those come last. */
 async function transactOnce<Result>(services: Services, run: (work: Work) => Promise<Result>): Promise<Result> {
   const { clock, random, log, settings, areas, positions } = services;
   const hints = new Map<string, BusMessage | undefined>();

@@ -30,7 +30,7 @@ export async function requestExtra(
   tell(change, task.customer_id, { type: 'extra_charge', amountMinor });
 }
 
-/** The customer may change their mind until it is paid. Giving the same answer again changes nothing. */
+/** An approval can be taken back until it is paid, but a decline is final. Giving the same answer again changes nothing. */
 export async function answerExtra(
   change: Change,
   extraId: string,
