@@ -80,3 +80,17 @@ test('suspension ends tokens and sockets at once, bars sign-in, and puts held ta
   await staff.api.reinstatePartner(decision);
   expect((await signIn(world.client(), partner.identifier)).account.role).toBe('partner');
 });
+
+test('staff change where a partner is paid, as they saw it, and an open run follows', async () => {
+  const { person, staff, partnerId } = await applicant();
+  const change = { partnerId, previous: '', payTo: 'new@upi', reason: 'Changed banks' };
+  expect(await refusal(staff.api.setPartnerPayTo(change))).toBe('application_changed');
+  await staff.api.approvePartner({ partnerId, application: 1 });
+  await person.api.goOnline(kmFromMarket(1));
+  await world.bookUntil('completed', await world.customer(), person);
+  const { runNumber } = await staff.api.makePayoutRun({ currency: 'INR' });
+
+  expect((await staff.api.setPartnerPayTo(change)).payTo).toBe('new@upi');
+  expect(await refusal(staff.api.setPartnerPayTo({ ...change, payTo: 'other@upi' }))).toBe('application_changed');
+  expect((await staff.api.getPayoutRun({ runNumber })).payouts).toMatchObject([{ payTo: 'new@upi' }]);
+});

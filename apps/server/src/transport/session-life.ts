@@ -1,3 +1,4 @@
+import { STAFF_IDLE_MS } from '@errand/contract';
 import { addMs, DAY_MS, HOUR_MS, MINUTE_MS, type Role } from '@errand/domain';
 import type { Settings } from '../runtime/services';
 
@@ -22,7 +23,7 @@ const ON_A_PHONE: SessionLife = {
 };
 
 const AT_A_DESK: SessionLife = {
-  idleMs: HOUR_MS,
+  idleMs: STAFF_IDLE_MS,
   lifeMs: 12 * HOUR_MS,
   pauseMs: 0,
   longestMs: 12 * HOUR_MS,

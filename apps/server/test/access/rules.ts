@@ -168,6 +168,7 @@ function staffSamples(town) {
     rejectPartner: { partnerId: people.applicant.id, application: 1, reason },
     suspendPartner: { partnerId, reason },
     reinstatePartner: { partnerId: people.suspended.id, reason },
+    setPartnerPayTo: { partnerId, previous: '', payTo: 'partner@upi', reason },
     signOutUser: { userId: people.customer.id, reason },
     listOwed: { page: 1 },
     listPayoutRuns: { before: 9 },

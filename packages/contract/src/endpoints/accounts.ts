@@ -1,9 +1,11 @@
-import { roles } from '@errand/domain';
+import { HOUR_MS, roles } from '@errand/domain';
 import { z } from 'zod';
 import { CUSTOMER, type Endpoint, SIGNED_IN, STAFF } from '../endpoint';
 import { Country, digits, Id, Instant, Nothing, PersonName, Reason, TypedPhone, text } from '../fields';
 
 export const SIGN_IN_CODE_DIGITS = 6;
+/** A staff session ends once it is unused for this long. */
+export const STAFF_IDLE_MS = HOUR_MS;
 
 const CodePurpose = z.enum(['sign_in', 'add_identifier']);
 export type CodePurpose = z.infer<typeof CodePurpose>;

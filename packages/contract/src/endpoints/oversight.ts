@@ -38,6 +38,8 @@ export const AuditEntry = z.object({
   currency: Currency.nullable(),
   partnerId: Id.nullable(),
   partnerName: z.string().nullable(),
+  /** The e-mail address or phone number of the account acted on, until it is deleted. */
+  account: z.string().nullable(),
   reason: z.string().nullable(),
   /** The rest of the request. */
   details: z.record(z.string(), z.unknown()),

@@ -3,13 +3,15 @@ import { CUSTOMER, CUSTOMER_OR_PARTNER, type Endpoint, STAFF } from '../endpoint
 import { Cursor, Id, Instant, Nothing, PersonName, Reason, text } from '../fields';
 import { PartnerCard } from './accounts';
 
+/** A UPI address or bank details, as the operator needs them to pay. */
+const PayTo = text(0, 200);
+
 export const ApplicationInput = z.object({
   name: PersonName,
   photoId: Id,
   /** From then on only staff can see it. */
   documentPhotoId: Id,
-  /** A UPI address or bank details, as the operator needs them to pay. */
-  payTo: text(0, 200).default(''),
+  payTo: PayTo.default(''),
 });
 
 export const Application = z.object({
@@ -110,5 +112,11 @@ export const partnerEndpoints = {
     path: '/v1/staff/partners/:partnerId/reinstate',
     summary: 'Let a suspended partner work again',
     input: PartnerRef.extend({ reason: Reason }),
+  },
+  setPartnerPayTo: {
+    ...decision,
+    path: '/v1/staff/partners/:partnerId/pay-to',
+    summary: 'Change where a partner is paid. `previous` is what staff saw, and the audit log keeps both',
+    input: PartnerRef.extend({ previous: PayTo, payTo: PayTo.min(1), reason: Reason }),
   },
 } as const satisfies Record<string, Endpoint>;

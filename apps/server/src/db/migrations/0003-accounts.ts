@@ -30,6 +30,7 @@ create table partner_profiles (
   user_id uuid primary key references users,
   name text not null,
   photo_id uuid,
+  pay_to text not null default '',
   standing text not null check (standing in ('approved', 'suspended')),
   rating_sum integer not null default 0,
   rating_count integer not null default 0,

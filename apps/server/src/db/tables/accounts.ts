@@ -23,6 +23,7 @@ export interface AccountTables {
     user_id: string;
     name: string;
     photo_id: string | null;
+    pay_to: Generated<string>;
     standing: 'approved' | 'suspended';
     rating_sum: Generated<number>;
     rating_count: Generated<number>;

@@ -19,6 +19,9 @@ export async function listAuditLog(
       sql<string>`coalesce(staff.email, staff.phone)`.as('staff'),
       sql<string | null>`tasks.number::text`.as('taskReference'),
       sql<string | null>`coalesce(partner.name, application.name)`.as('partnerName'),
+      sql<string | null>`(select coalesce(email, phone) from users where id = (details ->> 'userId')::uuid)`.as(
+        'account',
+      ),
     ]);
   if (taskId) query = query.where('entry.task_id', '=', taskId);
   if (partnerId) query = query.where('entry.partner_id', '=', partnerId);

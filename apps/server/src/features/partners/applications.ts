@@ -56,7 +56,7 @@ async function decide(
   userId: string,
   attempt: number,
   decision: { status: 'approved' | 'rejected'; reason?: string },
-): Promise<{ name: string; photo_id: string }> {
+): Promise<{ name: string; photo_id: string; pay_to: string }> {
   const changed = (): Refusal => new Refusal('application_changed');
   await lockAccount(work, userId, changed);
   return work.tx
@@ -65,7 +65,7 @@ async function decide(
     .where('user_id', '=', userId)
     .where('attempt', '=', attempt)
     .where('status', '=', 'pending')
-    .returning(['name', 'photo_id'])
+    .returning(['name', 'photo_id', 'pay_to'])
     .executeTakeFirstOrThrow(changed);
 }
 

@@ -35,7 +35,7 @@ const ROSTER: RawBuilder<RosterRow> = sql`(
   select users.id, phone, email, coalesce(p.standing, a.status) as standing, coalesce(p.name, a.name) as name,
     coalesce(p.photo_id, a.photo_id) as photo_id, coalesce(rating_sum, 0) as rating_sum, coalesce(rating_count, 0) as rating_count,
     coalesce(is_online, false) as "isOnline", coalesce(a.submitted_at, users.created_at) as since,
-    a.document_photo_id as "documentPhotoId", coalesce(a.pay_to, '') as "payTo", a.attempt as application
+    a.document_photo_id as "documentPhotoId", coalesce(p.pay_to, a.pay_to) as "payTo", a.attempt as application
   from partner_profiles p full join partner_applications a using (user_id) join users on users.id = user_id)`;
 
 function toEntry(row: RosterRow): PartnerEntry {
@@ -96,6 +96,19 @@ export async function readPartnerFile(
     tasks,
     ratings: ratings.map((rating) => ({ ...rating, at: rating.at.toISOString() })),
   };
+}
+
+export async function setPayTo(
+  { tx }: Work,
+  { partnerId, previous, payTo }: ParsedInputOf<'setPartnerPayTo'>,
+): Promise<void> {
+  await tx
+    .updateTable('partner_profiles')
+    .set({ pay_to: payTo })
+    .where('user_id', '=', partnerId)
+    .where('pay_to', '=', previous)
+    .returning('user_id')
+    .executeTakeFirstOrThrow(() => new Refusal('application_changed'));
 }
 
 /** Either way the partner is left offline and signed out. */

@@ -1,6 +1,6 @@
 import { command, type Route, route } from '../../transport/route';
 import { apply, approve, readApplication, reject } from './applications';
-import { readPartnerFile, searchPartners, setStanding } from './roster';
+import { readPartnerFile, searchPartners, setPayTo, setStanding } from './roster';
 
 export const partnerRoutes: Route[] = [
   route('getApplication', readApplication),
@@ -21,4 +21,5 @@ export const partnerRoutes: Route[] = [
     run: (work, { input }) => setStanding(work, input.partnerId, 'approved'),
     reply: readPartnerFile,
   }),
+  command('setPartnerPayTo', { run: (work, { input }) => setPayTo(work, input), reply: readPartnerFile }),
 ];
