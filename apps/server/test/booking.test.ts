@@ -1,3 +1,4 @@
+import { rateLimits } from '@errand/contract';
 import { DAY_MS, defaultRates, HOUR_MS, MINUTE_MS } from '@errand/domain';
 import { describe, expect, test } from 'vitest';
 import { box, polygon } from './geography/support';
@@ -210,4 +211,19 @@ test('My tasks sorts drafts, scheduled, active and past tasks', async () => {
   ]);
   await world.advance(2 * HOUR_MS);
   expect(await ids('active')).toEqual([asap.id, scheduled.id]);
+});
+
+test('a route that would cost more than can be paid is refused, and leaves no draft', async () => {
+  const customer = await world.customer();
+  await world.addArea('Plain', polygon(box(74, 20, 78, 24)));
+  const rates = JSON.stringify({ ...defaultRates('INR'), perKmMinor: rateLimits.perKmMinor });
+  await world.db.updateTable('areas').set({ rates, revision: 9 }).where('name', '=', 'Plain').execute();
+  const [here, there] = [
+    { address: 'South-west corner', lat: 20.1, lng: 74.1 },
+    { address: 'North-east corner', lat: 23.9, lng: 77.9 },
+  ];
+  const tooLong = draftInput({ stops: [here, there, here, there] });
+  expect(await refusal(customer.api.saveDraft(tooLong))).toBe('price_too_high');
+  expect(await refusal(customer.api.getTask({ taskId: tooLong.taskId }))).toBe('not_found');
+  expect(await refusal(customer.api.saveDraft({ ...tooLong, stops: [here, there, here] }))).toBe('accepted');
 });

@@ -2,7 +2,10 @@ import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
+import { rateLimits } from '@errand/contract';
+import { defaultRates } from '@errand/domain';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { openDatabase } from '../src/db/database';
 import { box, polygon } from './geography/support';
 import { createTestLocation } from './support/database';
 import { runCli } from './support/serve';
@@ -45,6 +48,32 @@ test('an operator imports a town and its places, searches them, and tries its ra
     0,
     { distanceKm: 6, baseFee: 49, distanceFee: 32, timeFee: 30, platformFee: 6, total: 117, currency: 'JPY' },
   ]);
+});
+
+test('a quote is refused on a holiday, and when it is more than can be paid', async () => {
+  const area = saved('plain.geojson', JSON.stringify(polygon(box(74, 20, 78, 24))));
+  await run('area import --name Plain --timezone Asia/Kolkata --currency INR', area);
+  const db = await openDatabase(place.location);
+  const rates = JSON.stringify({ ...defaultRates('INR'), perKmMinor: rateLimits.perKmMinor });
+  await db
+    .updateTable('areas')
+    .set({ holidays: ['2027-01-26'], rates })
+    .where('name', '=', 'Plain')
+    .execute();
+  await db.destroy();
+
+  const quote = 'quote --stop 20.1,74.1 --minutes 30 --now';
+  expect(await run(quote, '2027-01-26T00:00')).toEqual(refusedWith('closed_now', 'Closed now'));
+  expect(await run(`${quote} 2027-01-25T12:00 --at 2027-01-26T23:30`)).toMatchObject([
+    1,
+    { code: 'slot_outside_hours' },
+  ]);
+  expect(await run(`${quote} 2027-01-26T12:00 --at 2027-01-27T00:00`)).toMatchObject([0, { total: 5100 }]);
+
+  const thereAndBack = '--stop 23.9,77.9 --stop 20.1,74.1';
+  expect(await run(`${quote} 2027-01-25T12:00 ${thereAndBack} ${thereAndBack}`)).toEqual(
+    refusedWith('price_too_high', 'too long for one task'),
+  );
 });
 
 describe('a refusal names its cause', () => {

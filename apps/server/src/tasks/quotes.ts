@@ -1,5 +1,5 @@
 import { AmountMinor, Refusal } from '@errand/contract';
-import { addMs, priceErrand, QUOTE_VALID_MS } from '@errand/domain';
+import { addMs, type Price, priceErrand, QUOTE_VALID_MS } from '@errand/domain';
 import type { Work } from '../events/work';
 import type { Area } from '../geography/area-directory';
 import type { Change } from './change';
@@ -7,10 +7,15 @@ import { loadTask, type TaskRecord } from './task-record';
 
 type Quoted = Pick<TaskRecord, 'id' | 'distance_km' | 'estimated_minutes'>;
 
+export function priceIn(area: Area, distanceKm: number, minutes: number): Price {
+  const price = priceErrand(area.rates, distanceKm, minutes);
+  if (!AmountMinor.safeParse(price.total).success) throw new Refusal('price_too_high');
+  return price;
+}
+
 /** Freezes the area's rates on a new quote. An order opened for the one before no longer pays for anything. */
 export async function writeQuote({ tx, now, random }: Work, task: Quoted, area: Area): Promise<void> {
-  const price = priceErrand(area.rates, task.distance_km, task.estimated_minutes);
-  if (!AmountMinor.safeParse(price.total).success) throw new Refusal('price_too_high');
+  const price = priceIn(area, task.distance_km, task.estimated_minutes);
   const quote = {
     id: random.id(),
     rates: JSON.stringify(area.rates),

@@ -1,11 +1,12 @@
 import { DraftInput, isRefusal, Point } from '@errand/contract';
-import { type LatLng, MAX_MINUTES, MAX_STOPS, MINUTES_STEP, parsePosition, priceErrand, routeKm } from '@errand/domain';
+import { type LatLng, MAX_MINUTES, MAX_STOPS, MINUTES_STEP, parsePosition, routeKm } from '@errand/domain';
 import { parseInstant } from '@errand/domain/schedule';
 import { describeError, formatKm, formatMoney } from '@errand/messages';
 import type { Command } from 'commander';
 import type { Db } from '../../db/database';
 import { assertTiming } from '../../features/booking/rules';
 import { type Area, areaDirectory } from '../../geography/area-directory';
+import { priceIn } from '../../tasks/quotes';
 import { withDatabase } from '../database';
 import { printResult, refuseCommand } from '../output';
 
@@ -66,7 +67,7 @@ async function quote(options: Options): Promise<void> {
   assertTiming(area, options.at ? readInstant('--at', options.at, area) : null, now);
 
   const distanceKm = routeKm(stops);
-  const price = priceErrand(area.rates, distanceKm, minutes);
+  const price = priceIn(area, distanceKm, minutes);
   const row = (label: string, amountMinor: number): string =>
     label.padEnd(14) + formatMoney(amountMinor, area.currency).padStart(10);
   const table = [
