@@ -7,10 +7,17 @@ import { customerActions } from './customer';
 import { eitherSideActions } from './either-side';
 import { partnerActions } from './partner';
 import { staffActions } from './staff';
+import { customerAtWrongMoment, partnerAtWrongMoment } from './wrong-moment';
 
 const ACTIONS: Record<Role, Action[]> = {
-  customer: [...accountActions, ...customerAccountActions, ...customerActions, ...eitherSideActions],
-  partner: [...accountActions, ...partnerActions, ...eitherSideActions],
+  customer: [
+    ...accountActions,
+    ...customerAccountActions,
+    ...customerActions,
+    ...customerAtWrongMoment,
+    ...eitherSideActions,
+  ],
+  partner: [...accountActions, ...partnerActions, ...partnerAtWrongMoment, ...eitherSideActions],
   staff: [...accountActions, ...staffActions, ...areaActions],
 };
 
