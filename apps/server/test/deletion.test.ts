@@ -1,6 +1,9 @@
 import { MINUTE_MS } from '@errand/domain';
 import { sql } from 'kysely';
 import { afterEach, expect, test, vi } from 'vitest';
+import { transact } from '../src/events/work';
+import { rateTask } from '../src/features/earnings/feedback';
+import { lockTask } from '../src/tasks/change';
 import { checkout, confirm, draftInput, LAKE, MARKET } from './support/errands';
 import { say } from './support/messages';
 import { signIn } from './support/people';
@@ -122,4 +125,25 @@ test('a capture that comes after the account has gone is refunded', async () => 
   expect(await world.db.selectFrom('local_orders').select('refunded_minor').execute()).toEqual([
     { refunded_minor: 11700 },
   ]);
+});
+
+test('a rating that was let in before the deletion, and waited for it, stores no words', async () => {
+  const customer = await world.customer();
+  const { id: taskId } = await world.bookUntil('completed', customer, await world.partner());
+  const admitted = { userId: customer.id, role: 'customer', sessionId: '' };
+  await customer.api.deleteAccount();
+  const rating = transact(world.services, async (work) =>
+    rateTask(await lockTask(work, taskId, admitted), { taskId, stars: 5, comment: 'From Zephyrine' }),
+  );
+  expect([await refusal(rating), await tablesHolding(/Zephyrine/)]).toEqual(['unauthenticated', []]);
+});
+
+test('staff can still refund a deleted account’s task, and the log keeps no words about it', async () => {
+  const [customer, staff] = [await world.customer(), await world.staff()];
+  const { id: taskId } = await world.bookUntil('completed', customer, await world.partner());
+  await customer.api.deleteAccount();
+  const { version } = (await staff.api.getTaskFile({ taskId })).task;
+  await staff.api.refundInPart({ taskId, version, amountMinor: 1000, reason: 'Zephyrine rang to complain' });
+  expect((await world.books(taskId)).ledger).toContain('refund_ordered 1000');
+  expect(await tablesHolding(/Zephyrine/)).toEqual([]);
 });

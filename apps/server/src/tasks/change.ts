@@ -18,7 +18,7 @@ import type { Work } from '../events/work';
 import { topics } from '../providers/bus';
 import type { Actor } from '../runtime/actor';
 import { closeCallOfTask } from './calls';
-import { authorise, loadTask, type TaskRecord } from './task-record';
+import { authorise, isErased, loadTask, type TaskRecord } from './task-record';
 
 /** A locked task inside a transaction. Its own columns stay current; what hangs from it is as it was when locked. */
 export interface Change extends Work {
@@ -53,6 +53,8 @@ export async function lockTask(work: Work, taskId: string, actor: Actor | null):
   await work.tx.selectFrom('tasks').select('id').where('id', '=', taskId).forNoKeyUpdate().execute();
   const task = await loadTask(work.tx, taskId);
   if (actor) authorise(task, actor);
+  // The request was let in, and then waited here while its account was deleted.
+  if (actor?.role === 'customer' && isErased(task)) throw new Refusal('unauthenticated');
   return { ...work, task, actor };
 }
 
