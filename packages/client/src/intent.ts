@@ -23,7 +23,8 @@ export class Intent {
       this.unanswered = null;
       return reply;
     } catch (error) {
-      if (!isRefusal(error, 'offline', 'internal', 'unavailable')) this.unanswered = null;
+      // None of these says what became of an earlier try.
+      if (!isRefusal(error, 'offline', 'internal', 'unavailable', 'rate_limited')) this.unanswered = null;
       throw error;
     }
   }

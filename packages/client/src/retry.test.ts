@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { createClient } from './index';
+import { createClient, Intent } from './index';
 
 const problem = (status: number, code: string) => Response.json({ status, code, title: '', details: {} }, { status });
 
@@ -26,4 +26,13 @@ test.each([
 test('a refusal is not tried again', async () => {
   const { outcome, keys } = await afterFirstAnswer(problem(403, 'forbidden'));
   expect([outcome, keys.length]).toEqual(['forbidden', 1]);
+});
+
+test('an intent keeps its key until a try is answered for itself', async () => {
+  const answers = [problem(500, 'internal'), problem(429, 'rate_limited'), problem(403, 'forbidden')];
+  const keys = [];
+  const fetch = async (_url, { headers }) => answers[keys.push(headers['idempotency-key']) - 1] ?? Response.json({});
+  const intent = new Intent(createClient({ baseUrl: 'http://127.0.0.1', newId: randomUUID, fetch }).api, randomUUID);
+  while (keys.length < 4) await intent.send('goOffline', {}).catch(() => {});
+  expect(keys.map((key) => key === keys[0])).toEqual([true, true, true, false]);
 });
