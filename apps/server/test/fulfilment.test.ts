@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@errand/domain';
 import { describe, expect, test } from 'vitest';
 import { checkout, confirm, draftInput } from './support/errands';
+import { uploadPicture } from './support/pictures';
 import { refusal, useWorld } from './support/use-world';
 
 const world = await useWorld();
@@ -133,6 +134,15 @@ describe('a "something else" request', () => {
     await staff.api.approveRequest({ taskId, version });
     expect((await customer.api.saveDraft({ ...reworded, estimatedMinutes: 60 })).forCustomer.needsReview).toBe(false);
     expect((await customer.api.saveDraft(input)).status).toBe('pending_review');
+  });
+
+  test.each([
+    ['stops', async () => ({ stops: draftInput().stops.toReversed() })],
+    ['photos', async (customer) => ({ photoIds: [await uploadPicture(customer)] })],
+  ])('goes back to review when its %s change', async (_, edit) => {
+    const { customer, staff, input, task, taskId } = await submitted();
+    await staff.api.approveRequest({ taskId, version: task.version });
+    expect((await customer.api.saveDraft({ ...input, ...(await edit(customer)) })).status).toBe('pending_review');
   });
 
   test('is rejected with a reason, or by itself after 24 hours', async () => {

@@ -41,6 +41,8 @@ test('channels resume after a restart, with each missed event once and in order'
   await partner.api.requestExtra({ taskId, amountMinor: 5000, reason: 'Parking' });
   await expect.poll(() => feedTypes(feed)).toEqual(['en_route', 'on_task', 'extra_charge']);
   await expect.poll(() => task.events.at(-1).extras).toHaveLength(1);
+  await partner.api.completeTask({ taskId, code: task.events.at(-1).forCustomer.completionCode });
+  await expect.poll(() => feedTypes(feed)).toEqual(['en_route', 'on_task', 'extra_charge', 'completed']);
 });
 
 test('an event whose hint was lost still arrives, and so does a sign-out', async () => {
