@@ -25,7 +25,7 @@ export const QuoteView = z.object({
 export type QuoteView = z.infer<typeof QuoteView>;
 
 export const paymentKinds = ['booking', 'extra', 'tip', 'refund'] as const;
-export const paymentStatuses = ['created', 'authorized', 'captured', 'failed', 'refunded'] as const;
+const paymentStatuses = ['created', 'authorized', 'captured', 'failed', 'refunded'] as const;
 
 export const PaymentView = z.object({
   id: Id,

@@ -49,7 +49,7 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-export function explainListenFailure(error: NodeJS.ErrnoException, { host, port }: Address): Error {
+function explainListenFailure(error: NodeJS.ErrnoException, { host, port }: Address): Error {
   const cause =
     error.code === 'EADDRINUSE' ? 'another program is using it, perhaps a demo that is already running' : error.message;
   const other = port === 4100 ? 4200 : 4100;

@@ -8,7 +8,7 @@ export interface ImportFile {
   bytes: Uint8Array;
 }
 
-export const MAX_FILE_MEGABYTES = 200;
+const MAX_FILE_MEGABYTES = 200;
 
 const JSON_EXTENSIONS = ['.json', '.geojson'];
 
