@@ -1,15 +1,10 @@
 import { expect, test } from 'vitest';
+import { choose, field } from '../support/forms';
 import { press, see, useStage } from '../support/stage';
 
 const { world, openConsole } = await useStage();
 
-const field = (page, name: string) => page.getByLabel(name, { exact: true }).and(page.locator('input'));
 const latestArea = async (staff) => (await staff.api.listManagedAreas()).areas[0];
-
-async function choose(page, name: string, typed: string) {
-  await field(page, name).fill(typed);
-  await page.getByRole('option', { name: typed }).click();
-}
 
 test('an operator draws a town, uploads its places and confirms its rates', async () => {
   const staff = await world.staff();

@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { uploadPicture } from '../../apps/server/test/support/pictures';
+import { field, follow } from '../support/forms';
 import { press, see, useStage } from '../support/stage';
 
 const { world, openConsole } = await useStage();
 
-const follow = (page, name: string | RegExp) => page.getByRole('link', { name }).first().click();
 const figure = (page, name: string) => page.getByRole('group', { name, exact: true }).innerText();
 
 async function apply(person, name: string) {
@@ -123,4 +123,36 @@ test('a run is made, exported and paid, and a later refund shows below zero and 
   expect(await figure(page, 'Revenue')).toContain('₹7');
   expect(await figure(page, 'Cancellations')).toContain('33% of bookings');
   await page.getByRole('region', { name: 'Bookings by day' }).locator('.recharts-bar-rectangle path').waitFor();
+});
+
+test('staff change a partner’s pay details and sign out lost phones, and the log says whose', async () => {
+  const [customer, partner, staff] = [await world.customer(), await world.partner(), await world.staff()];
+  await world.bookUntil('assigned', customer, partner);
+  const page = await openConsole(staff, `/partners/${partner.id}`);
+  async function signOutDevices() {
+    await press(page, 'Sign out their devices');
+    await page.getByLabel('Reason').fill('Phone stolen');
+    await press(page, 'Sign out every device');
+    await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  }
+
+  await press(page, 'Change pay details');
+  await field(page, 'Pay to').fill('mine@upi');
+  await page.getByLabel('Reason').fill('Changed banks');
+  await staff.api.setPartnerPayTo({ partnerId: partner.id, previous: '', payTo: 'theirs@upi', reason: 'By phone' });
+  await press(page, 'Save pay details');
+  await see(page, 'This has changed since you opened it');
+  await see(page, 'Now paid to: theirs@upi');
+  await press(page, 'Save pay details');
+  await see(page, 'from “theirs@upi” to “mine@upi”');
+
+  await signOutDevices();
+  await see(page, 'Signed an account out on every device');
+  await follow(page, /#\d+/);
+  await see(page, 'Timeline');
+  await signOutDevices();
+  for (const { api } of [partner, customer])
+    await expect(api.getAccount()).rejects.toMatchObject({ code: 'unauthenticated' });
+  await follow(page, 'Audit log');
+  await see(page, `${customer.identifier} · “Phone stolen”`);
 });

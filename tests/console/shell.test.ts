@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@errand/domain';
 import { expect, test } from 'vitest';
 import { pathOf, press, see, useStage } from '../support/stage';
 
@@ -28,6 +29,22 @@ test('only staff get in, and a link into the console survives signing in', async
   await press(page, 'Sign out');
   await see(page, 'Sign in to the console');
   expect(await stored()).toEqual([]);
+});
+
+test('a console that nobody touches for an hour warns, then signs out, although it keeps polling', async () => {
+  const staff = await world.staff();
+  const page = await openConsole(staff, '/', { prepare: (tab) => tab.clock.install() });
+  await see(page, 'Nothing needs a person');
+  await page.clock.fastForward(58 * MINUTE_MS);
+  await see(page, 'Still there?');
+  await page.keyboard.press('Shift');
+  await page.getByText('Still there?').waitFor({ state: 'hidden' });
+
+  await page.clock.fastForward(58 * MINUTE_MS);
+  await see(page, 'Still there?');
+  await page.clock.fastForward(2 * MINUTE_MS);
+  await see(page, 'the console went untouched for an hour');
+  await expect(staff.api.getAccount()).rejects.toMatchObject({ code: 'unauthenticated' });
 });
 
 test('the console is served under the app’s policy, with its hashed files kept for good', async () => {

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { refusal } from '../../apps/server/test/support/use-world';
 import { draftInput, LAKE, MARKET, pathOf, press, see, useStage } from '../support/stage';
 
 const { world, openConsole } = await useStage();
 
 const MARKUP = '<img src=x class=injected><b>bold</b>';
 
-async function errandAt(status, overrides = {}, name = 'Asha Rao') {
+async function errandAt(status, overrides = {}, name = 'Test Customer') {
   const [customer, partner, staff] = [await world.customer({ name }), await world.partner(), await world.staff()];
   const task = await world.bookUntil(status, customer, partner, overrides);
   return { customer, partner, staff, task, file: () => staff.api.getTaskFile({ taskId: task.id }) };
@@ -70,7 +71,7 @@ test('a bad amount names its field and keeps the rest, as does a task that chang
 test('a problem reaches the open board, search finds it, and what users wrote stays text', async () => {
   const stops = [{ ...MARKET, address: MARKUP, placeId: undefined }, LAKE];
   const { partner, staff, task, file } = await errandAt('on_task', { description: MARKUP, stops }, MARKUP);
-  const other = await world.partner({ name: 'Farhan Ali', at: null });
+  const other = await world.partner({ name: 'Second Partner', at: null });
   const page = await openConsole(staff);
   const injected = () => page.locator('.injected').count();
   await see(page, 'Nothing needs a person');
@@ -94,7 +95,7 @@ test('a problem reaches the open board, search finds it, and what users wrote st
   expect(await injected()).toBe(0);
 
   await press(page, 'Reassign');
-  await press(page, 'Farhan Ali', 'radio');
+  await press(page, 'Second Partner', 'radio');
   await reasonOf(page).fill('He knows another shop');
   await press(page, 'Reassign the task');
   await see(page, 'Task reassigned');
@@ -122,4 +123,28 @@ test('staff approve a request, then reject a keyword match with its refund shown
     status: 'cancelled',
     ending: { reason: 'Partners don’t do plumbing' },
   });
+});
+
+test('staff assign a task that nobody took, and later lift its code lock', async () => {
+  const [customer, partner, staff] = [await world.customer(), await world.partner({ at: null }), await world.staff()];
+  world.nextCodes.push('0407');
+  const { id: taskId } = await world.book(customer);
+  const page = await openConsole(staff, `/tasks/${taskId}`);
+  await press(page, 'Assign a partner');
+  await reasonOf(page).fill('Agreed by phone');
+  await press(page, 'Assign the task');
+  await see(page, 'Choose a partner.');
+  await press(page, 'Test Partner', 'radio');
+  await press(page, 'Assign the task');
+  await see(page, 'Task assigned');
+
+  await partner.api.setOff({ taskId });
+  await partner.api.arriveAtStop({ taskId, stopIndex: 0 });
+  for (let tries = 0; tries < 5; tries++) await refusal(partner.api.completeTask({ taskId, code: '1000' }));
+  expect(await refusal(partner.api.completeTask({ taskId, code: '0407' }))).toBe('completion_code_locked');
+  await press(page, 'Lift the code lock');
+  await reasonOf(page).fill('The customer misread it');
+  await press(page, 'Lift the lock');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  expect((await partner.api.completeTask({ taskId, code: '0407' })).status).toBe('completed');
 });

@@ -1,17 +1,10 @@
 import { expect, test } from 'vitest';
 import { signIn } from '../../apps/server/test/support/people';
-import { picture, uploadPicture } from '../../apps/server/test/support/pictures';
+import { uploadPicture } from '../../apps/server/test/support/pictures';
+import { addPicture } from '../support/forms';
 import { pathOf, press, see, useStage } from '../support/stage';
 
 const { world, open, openPartner } = await useStage();
-
-async function addPicture(page, field: string) {
-  const group = page.getByRole('group', { name: field });
-  const chooser = page.waitForEvent('filechooser');
-  await group.getByRole('button', { name: /Gallery/ }).click();
-  await (await chooser).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: await picture().jpeg().toBuffer() });
-  await group.getByRole('button', { name: /Remove photo/ }).waitFor();
-}
 
 async function intervene(staff, action: string, taskId: string, input = {}) {
   const { version } = (await staff.api.getTaskFile({ taskId })).task;

@@ -8,6 +8,7 @@ import { Outlet, ScrollRestoration } from 'react-router';
 import { signOut, useSession } from '@/data/session';
 import { SignInPage } from '@/features/sign-in/SignInPage';
 import { Logo } from '@/ui/Logo';
+import { IdleWarning } from './IdleWarning';
 import { Navigation } from './Navigation';
 import classes from './Shell.module.css';
 import { AreaPicker, ConnectionNotice, TaskSearch } from './TopBar';
@@ -25,7 +26,13 @@ function SignedIn({ account }: { account: Account }): ReactNode {
         </Text>
       </Box>
       <Tooltip label={tc('shell.signOut')}>
-        <ActionIcon variant="subtle" color="neutral" size="lg" aria-label={tc('shell.signOut')} onClick={signOut}>
+        <ActionIcon
+          variant="subtle"
+          color="neutral"
+          size="lg"
+          aria-label={tc('shell.signOut')}
+          onClick={() => signOut()}
+        >
           <LogOut size={17} />
         </ActionIcon>
       </Tooltip>
@@ -66,6 +73,7 @@ export function Shell(): ReactNode {
       <AppShell.Main>
         <Outlet />
       </AppShell.Main>
+      <IdleWarning />
       <ScrollRestoration />
     </AppShell>
   );

@@ -88,7 +88,7 @@ export function Errand({ file: { task, summary } }: { file: TaskFile }): ReactNo
       <SimpleGrid cols={3}>
         <Fact label={tc('request.when')}>{scheduledAt ? formatAreaMoment(scheduledAt) : t('common.asap')}</Fact>
         <Fact label={tc('request.length')}>
-          {`${formatMinutes(task.estimatedMinutes)} · ${formatKm(task.distanceKm)}`}
+          {formatMinutes(task.estimatedMinutes) + (task.distanceKm > 0 ? ` · ${formatKm(task.distanceKm)}` : '')}
         </Fact>
         <Fact label={tc('request.for')}>{task.forName ?? tc('request.self')}</Fact>
       </SimpleGrid>

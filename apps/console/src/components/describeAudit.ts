@@ -50,6 +50,6 @@ export function describeAudit(entry: AuditEntry): AuditWords {
   const key: string = `audit.actions.${action}`;
   const replace = { ...details, hours: hoursOf(details), flag: flagName(String(details.flag)) };
   const sentence: string = tc(key, { defaultValue: '', context: variantOf(entry), replace });
-  const facts = amountsOf(entry);
+  const facts = [...amountsOf(entry), ...(entry.account ? [entry.account] : [])];
   return sentence ? { sentence, facts } : { sentence: spellOut(action), facts: [...facts, ...plainDetails(entry)] };
 }

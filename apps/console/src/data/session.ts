@@ -9,8 +9,11 @@ export interface StaffSession {
 
 /** Not the app's key, so one browser can be a customer and staff at once. */
 const STORAGE_KEY = 'errand.console.session';
+/** When someone last touched the console, in any tab. */
+const ATTENDED_KEY = 'errand.console.attended';
 const listeners = new Set<() => void>();
 let current: StaffSession | null = null;
+let endedBy: 'idle' | undefined;
 
 function adoptStored(): void {
   current = JSON.parse(localStorage.getItem(STORAGE_KEY) ?? 'null');
@@ -19,7 +22,20 @@ function adoptStored(): void {
   for (const listener of listeners) listener();
 }
 
+export function markAttended(): void {
+  localStorage.setItem(ATTENDED_KEY, String(Date.now()));
+}
+
+export function unattendedMs(): number {
+  if (localStorage.getItem(ATTENDED_KEY) === null) markAttended();
+  return Date.now() - Number(localStorage.getItem(ATTENDED_KEY));
+}
+
+export const wasLeftIdle = (): boolean => endedBy === 'idle';
+
 export function startSession(session: StaffSession): void {
+  endedBy = undefined;
+  markAttended();
   localStorage.setItem(STORAGE_KEY, JSON.stringify(session));
   adoptStored();
 }
@@ -30,7 +46,8 @@ function endSession(): void {
 }
 
 /** With no connection the token cannot be revoked, but it still leaves this browser. */
-export async function signOut(): Promise<void> {
+export async function signOut(cause?: 'idle'): Promise<void> {
+  endedBy = cause;
   await api.signOut().catch(() => {});
   endSession();
 }

@@ -1,7 +1,7 @@
 import type { Board, BoardTask } from '@errand/contract';
 import { t } from '@errand/messages';
 import { tc } from '@errand/messages/console';
-import { Checkbox, Group, Paper } from '@mantine/core';
+import { Checkbox, Group, Paper, Text } from '@mantine/core';
 import { Fragment, type ReactNode, useState } from 'react';
 import { useNavigate } from 'react-router';
 import { AreaOutline, outlinePoints } from '@/components/map/AreaOutline';
@@ -45,11 +45,13 @@ function LayerSwitches({ shown, onChange }: { shown: string[]; onChange(shown: s
 interface BoardMapProps {
   tasks: BoardTask[];
   localities: Board['localities'];
+  /** Says which tasks are left out, if any are. */
+  note: string | null;
   markedId: string | null;
   onPoint(task: BoardTask | null): void;
 }
 
-export function BoardMap({ tasks, localities, markedId, onPoint }: BoardMapProps): ReactNode {
+export function BoardMap({ tasks, localities, note, markedId, onPoint }: BoardMapProps): ReactNode {
   const navigate = useNavigate();
   const { area, areas = [] } = useAreaChoice();
   const [shown, setShown] = useState<string[]>([...layers]);
@@ -107,6 +109,11 @@ export function BoardMap({ tasks, localities, markedId, onPoint }: BoardMapProps
         {tasks.map(pinsOf)}
       </BaseMap>
       <LayerSwitches shown={shown} onChange={setShown} />
+      {note && (
+        <Text size="xs" c="dimmed" px="sm" pb="sm">
+          {note}
+        </Text>
+      )}
     </Paper>
   );
 }

@@ -22,7 +22,9 @@ function LiveBoard({ areaId }: { areaId: string | undefined }): ReactNode {
   const board = useBoard().data;
   const filters = useTaskFilters();
   const { scope, text } = filters;
-  const { query, paging } = usePages('searchTasks', (before) => ({ scope, text, areaId, before }), {
+  // Whoever calls support may have booked in any area.
+  const where = text ? { text } : { areaId };
+  const { query, paging } = usePages('searchTasks', (before) => ({ scope, ...where, before }), {
     refetchInterval: POLL_MS,
   });
   const [markedId, setMarkedId] = useState<string | null>(null);
@@ -61,6 +63,7 @@ function LiveBoard({ areaId }: { areaId: string | undefined }): ReactNode {
         <BoardMap
           tasks={[...new Map(listed.map((task) => [task.id, task])).values()]}
           localities={board?.localities ?? []}
+          note={(paging.toNext ?? paging.toPrevious) && tc(text ? 'board.mapIsPagedSearch' : 'board.mapIsPaged')}
           {...pointing}
         />
         {board && <OnlinePartners localities={board.localities} />}
@@ -75,7 +78,7 @@ export function BoardPage(): ReactNode {
   if (areas?.length !== 0) return <LiveBoard areaId={area?.id} />;
   return (
     <EmptyState icon={MapPinned} title={tc('shell.noAreaTitle')} text={tc('shell.noArea')}>
-      <Button component={Link} to="/areas">
+      <Button component={Link} to="/areas/new">
         {tc('shell.createArea')}
       </Button>
     </EmptyState>

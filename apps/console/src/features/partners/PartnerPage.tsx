@@ -9,9 +9,11 @@ import { UpLink } from '@/components/links';
 import { formatOwnMoment } from '@/components/ownClock';
 import { Page, Panel } from '@/components/Page';
 import { Photo } from '@/components/Photo';
+import { SignOutUser } from '@/components/SignOutUser';
 import { Loaded } from '@/components/states';
 import { POLL_MS } from '@/data/client';
 import { useApi } from '@/data/useApi';
+import { ChangePayTo } from './ChangePayTo';
 import { Decisions } from './Decisions';
 import { StandingBadges } from './partnerParts';
 import { Ratings, TaskHistory, WorkFigures } from './WorkRecord';
@@ -61,10 +63,11 @@ function Identity({ partner }: { partner: PartnerFile }): ReactNode {
   );
 }
 
-function Details({ partner: { phone, email, payTo, since, application } }: { partner: PartnerFile }): ReactNode {
+function Details({ partner, hasWorked }: { partner: PartnerFile; hasWorked: boolean }): ReactNode {
+  const { phone, email, payTo, since, application } = partner;
   const details = { phone, email, payTo, [application === null ? 'joined' : 'applied']: formatOwnMoment(since) };
   return (
-    <Panel title={tc('partners.details')}>
+    <Panel title={tc('partners.details')} aside={hasWorked && <ChangePayTo partner={partner} />}>
       <Stack component="dl" gap={8} m={0}>
         {(Object.entries(details) as ['phone' | 'email' | 'payTo' | 'joined' | 'applied', string | null][]).map(
           ([name, value]) => (
@@ -91,7 +94,12 @@ function File({ partner }: { partner: PartnerFile }): ReactNode {
       title={name}
       badges={<StandingBadges partner={partner} />}
       description={<UpLink to="/partners">{tc('partners.all')}</UpLink>}
-      actions={<Decisions partner={partner} />}
+      actions={
+        <>
+          {standing !== 'suspended' && standing !== 'pending' && <SignOutUser user={partner} />}
+          <Decisions partner={partner} />
+        </>
+      }
     >
       {standing === 'pending' && (
         <Alert role="note" color="info" icon={<IdCard size={18} />} p="sm">
@@ -109,7 +117,7 @@ function File({ partner }: { partner: PartnerFile }): ReactNode {
           <Identity partner={partner} />
         </Grid.Col>
         <Grid.Col span={{ md: 4 }} display="grid">
-          <Details partner={partner} />
+          <Details partner={partner} hasWorked={hasWorked} />
         </Grid.Col>
       </Grid>
       {hasWorked && <TaskHistory partnerId={id} />}

@@ -65,7 +65,10 @@ function Run({ run, payouts, paging }: { run: PayoutRun; payouts: Payout[]; pagi
   const csv = useMutation({ mutationFn: () => saveCsv(runNumber) });
   const columns: Column<Payout & { id: string }>[] = [
     payeeColumn,
-    { title: tc('payouts.payTo'), cell: ({ payTo }) => payTo || <Text c="warning">{tc('payouts.noPayTo')}</Text> },
+    {
+      title: tc(paidAt ? 'payouts.payToNow' : 'payouts.payTo'),
+      cell: ({ payTo }) => payTo || <Text c="warning">{tc('payouts.noPayTo')}</Text>,
+    },
     {
       title: tc('payouts.amount'),
       width: 140,

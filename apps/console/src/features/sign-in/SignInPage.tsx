@@ -8,7 +8,7 @@ import { ErrorNotice } from '@/components/states';
 import { useValidForm } from '@/components/useValidForm';
 import { api, client } from '@/data/client';
 import { useConfig } from '@/data/config';
-import { signOut, startSession } from '@/data/session';
+import { signOut, startSession, wasLeftIdle } from '@/data/session';
 import { useCommand } from '@/data/useCommand';
 import { Logo } from '@/ui/Logo';
 
@@ -116,6 +116,11 @@ export function SignInPage(): ReactNode {
           {step.wasTurnedAway && (
             <Alert color="warning" p="sm">
               {tc('signIn.notStaff')}
+            </Alert>
+          )}
+          {wasLeftIdle() && !step.sent && (
+            <Alert color="info" p="sm">
+              {tc('signIn.wasIdle')}
             </Alert>
           )}
           {step.sent ? (

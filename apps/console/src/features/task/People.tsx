@@ -6,6 +6,7 @@ import { Link } from 'react-router';
 import { partnerHref } from '@/components/links';
 import { Panel } from '@/components/Page';
 import { usePhotoUrl } from '@/components/Photo';
+import { SignOutUser } from '@/components/SignOutUser';
 
 interface PersonProps {
   part: string;
@@ -55,7 +56,9 @@ export function People({ file: { task, customer, partner } }: { file: TaskFile }
   return (
     <Panel title={tc('taskFile.people')}>
       <Stack gap="sm">
-        <Person part={tc('taskFile.by.customer')} person={customer} />
+        <Person part={tc('taskFile.by.customer')} person={customer}>
+          {(customer.phone || customer.email) && <SignOutUser user={customer} size="compact-xs" mt={6} />}
+        </Person>
         {task.onSiteContact && <Person part={tc('taskFile.onSite')} person={task.onSiteContact} />}
         {partner && (
           <Person

@@ -27,15 +27,15 @@ export async function readBoard(services: Services, areaId: string | undefined):
   const counts = await db
     .selectFrom('tasks')
     .select([
-      countIf(sql`status = 'booked'`).as('booked'),
-      countIf(sql`status = 'assigned'`).as('assigned'),
-      countIf(sql`status = 'en_route'`).as('en_route'),
-      countIf(sql`status = 'on_task'`).as('on_task'),
+      countIf(sql`status = 'booked' and ${inArea}`).as('booked'),
+      countIf(sql`status = 'assigned' and ${inArea}`).as('assigned'),
+      countIf(sql`status = 'en_route' and ${inArea}`).as('en_route'),
+      countIf(sql`status = 'on_task' and ${inArea}`).as('on_task'),
+      // These two queues serve every area.
       countIf(NEEDS_REVIEW).as('to_review'),
       sql<number>`(select count(*) from partner_applications where status = 'pending')`.as('applicants'),
     ])
     .where(sql<boolean>`(${IS_LIVE} or status = 'pending_review')`)
-    .where(inArea)
     .executeTakeFirstOrThrow();
 
   return {

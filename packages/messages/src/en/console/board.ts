@@ -14,6 +14,8 @@ export const board = {
   noMatchTitle: 'No task matches',
   noMatch: 'Try part of a name, phone number or e-mail address, or a whole task reference.',
   map: 'Map of the tasks listed',
+  mapIsPaged: 'The map shows this page of the list, and the tasks that need a person.',
+  mapIsPagedSearch: 'The map shows this page of the results.',
   pin: '#{{reference}} · {{state}}',
   online: 'Partners online',
   onlineIn: '{{name}}: {{count}} online',

@@ -4,7 +4,7 @@ import { audit, dashboard, flags } from './oversight';
 import { partners } from './partners';
 import { payouts } from './payouts';
 import { reviews } from './reviews';
-import { alert, common, nav, shell, signIn, tasks } from './shell';
+import { alert, common, nav, shell, signIn, signOutUser, tasks } from './shell';
 import { intervene, moneyMoves, request, taskFile } from './task';
 
 export const en = {
@@ -25,5 +25,6 @@ export const en = {
   nav,
   shell,
   signIn,
+  signOutUser,
   tasks,
 } as const;

@@ -78,6 +78,7 @@ export const audit = {
     rejectPartner: 'Rejected an application',
     suspendPartner: 'Suspended a partner',
     reinstatePartner: 'Reinstated a partner',
+    setPartnerPayTo: 'Changed where a partner is paid, from “{{previous}}” to “{{payTo}}”',
     signOutUser: 'Signed an account out on every device',
     makePayoutRun: 'Made a payout run in {{currency}}',
     markPayoutRunPaid: 'Marked run {{runNumber}} as paid, with the reference {{reference}}',

@@ -55,6 +55,15 @@ export const partners = {
   history: 'Staff actions',
   stranded_one: '{{name}} still holds {{count}} task. Reassign or cancel it below.',
   stranded_other: '{{name}} still holds {{count}} tasks. Reassign or cancel them below.',
+  changePayTo: {
+    open: 'Change pay details',
+    title: 'Change where {{name}} is paid',
+    intro: 'Make sure the request came from them. If you have exported a run and not yet paid it, export it again.',
+    now: 'Now paid to: {{payTo}}',
+    hint: 'A UPI address or bank details.',
+    confirm: 'Save pay details',
+    done: 'Pay details saved',
+  },
   approve: {
     open: 'Approve',
     title: 'Approve {{name}}?',

@@ -42,6 +42,8 @@ export const shell = {
   searchHint: 'Phone, name or task reference',
   signedInAs: 'Signed in as',
   signOut: 'Sign out',
+  idleTitle: 'Still there?',
+  idle: 'You’re about to be signed out. Move the mouse or press a key to stay.',
   unreachable: 'The server can’t be reached. What you see may be out of date. We keep trying.',
   noAreaTitle: 'Start with your service area',
   noArea: 'Customers can book once there is an area with a boundary, hours and rates.',
@@ -68,8 +70,19 @@ export const signIn = {
   submit: 'Sign in',
   startOver: 'Get a new code',
   notStaff: 'This isn’t a staff account. Whoever runs the server can add you with “errand-booking staff add”.',
+  wasIdle: 'You were signed out, because the console went untouched for an hour.',
   demo: 'Sign in as demo staff',
   or: 'or',
+} as const;
+
+export const signOutUser = {
+  open: 'Sign out their devices',
+  title: 'Sign {{name}} out everywhere?',
+  thisAccount: 'this account',
+  intro:
+    'For a lost or stolen phone. Every device is signed out at once. Their tasks carry on, and they can sign in again with a new code.',
+  confirm: 'Sign out every device',
+  done: 'Signed out on every device',
 } as const;
 
 export const tasks = {

@@ -36,11 +36,6 @@ export function PreviewReport({ preview }: { preview: PlacesPreview }): ReactNod
           </Paper>
         ))}
       </SimpleGrid>
-      <Rows
-        title={tc('areas.places.sample')}
-        head={[tc('areas.places.addressColumn'), tc('areas.places.positionColumn')]}
-        body={sample.map((place) => [place.address, formatPosition(place).replace(' ', '\u00a0')])}
-      />
       {rejected > 0 && (
         <Rows
           title={tc('areas.places.rejectedRows')}
@@ -51,6 +46,11 @@ export function PreviewReport({ preview }: { preview: PlacesPreview }): ReactNod
       {rejected > rejectedRows.length && (
         <Text c="dimmed">{tc('areas.places.moreRejected', { shown: formatCount(rejectedRows.length) })}</Text>
       )}
+      <Rows
+        title={tc('areas.places.sample')}
+        head={[tc('areas.places.addressColumn'), tc('areas.places.positionColumn')]}
+        body={sample.map((place) => [place.address, formatPosition(place).replace(' ', '\u00a0')])}
+      />
     </>
   );
 }

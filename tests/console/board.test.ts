@@ -1,0 +1,40 @@
+import { expect, test } from 'vitest';
+import { box, polygon } from '../../apps/server/test/support/shapes';
+import { field } from '../support/forms';
+import { draftInput, press, see, useStage } from '../support/stage';
+
+const { world, openConsole } = await useStage();
+
+test('the board pages through its tasks, says what the map leaves out, and keeps its list to the area picked', async () => {
+  const [customer, staff] = [await world.customer(), await world.staff()];
+  await world.addArea('Mysuru', polygon(box(76.5, 12.2, 76.8, 12.4)));
+  const inMysuru = await world.book(customer, { stops: [{ address: '1 Palace Rd', lat: 12.3, lng: 76.65 }] });
+  const oldestHere = await world.book(customer);
+  for (let count = 0; count < 30; count++) await world.book(customer);
+  const page = await openConsole(staff);
+  const links = page.getByRole('table', { name: 'Tasks' }).getByRole('link');
+  const listed = async () => (await links.allInnerTexts()).map((text) => text.match(/#(\d+)/)[1]);
+
+  await see(page, 'The map shows this page of the list');
+  expect(await listed()).toHaveLength(30);
+  await press(page, 'Next');
+  await expect.poll(listed).toEqual([oldestHere.reference, inMysuru.reference]);
+  await press(page, 'Previous');
+  await expect.poll(listed).toHaveLength(30);
+
+  await press(page, 'Next');
+  await see(page, 'Page 2');
+  await field(page, 'Area').click();
+  await page.getByRole('option', { name: 'Mysuru' }).click();
+  await expect.poll(listed).toEqual([inMysuru.reference]);
+  await page.reload();
+  await expect.poll(listed).toEqual([inMysuru.reference]);
+  expect(await page.getByText('The map shows this page').count()).toBe(0);
+
+  const request = await customer.api.saveDraft(draftInput({ category: 'other' }));
+  await customer.api.submitForReview({ taskId: request.id });
+  await page.getByRole('link', { name: 'Reviews 1 waiting' }).waitFor();
+  await page.getByLabel('Search tasks').fill(`#${oldestHere.reference}`);
+  await page.keyboard.press('Enter');
+  await expect.poll(listed).toEqual([oldestHere.reference]);
+});
