@@ -1,7 +1,12 @@
+import { buildConsole, buildWeb } from './lib/build';
+import { ensureChromium } from './lib/chromium';
 import { startPostgres } from './lib/postgres';
 import { runTool } from './lib/step';
 
-// The server's tests again, on a Postgres server, where transactions can race.
+await ensureChromium();
+await Promise.all([buildWeb(), buildConsole()]);
+
+// The server's tests again, on a Postgres server, where transactions can race. Then `serve` itself.
 const postgres = await startPostgres({ fsync: false });
 const env = { ...process.env, TEST_DATABASE_URL: postgres.url };
 const args = ['run', '--project=server', '--project=postgres', ...process.argv.slice(2)];
