@@ -50,7 +50,9 @@ test('news shows as a toast and a count, is read in Updates, and survives a star
   await see(page, 'Finding you a partner');
 
   await partner.api.acceptOffer({ taskId });
-  await see(page, 'Shopping: A partner took your task');
+  const toast = await page.getByText('Shopping: A partner took your task').boundingBox();
+  const title = await page.getByRole('heading', { name: /^Hello/ }).boundingBox();
+  expect(toast.y).toBeGreaterThan(title.y + title.height);
   await see(page, 'Test Partner took your task');
   await press(page, 'Updates, 1 new', 'tab');
   await page.getByRole('button', { name: /^New, A partner took your task/ }).waitFor();

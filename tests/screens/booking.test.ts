@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@errand/domain';
 import { expect, test } from 'vitest';
+import { phonePhoto } from '../../apps/server/test/support/pictures';
 import { draftInput, MARKET, press, see, useStage } from '../support/stage';
 
 const { world, open, openPartner } = await useStage();
@@ -115,6 +116,19 @@ test('a refused phone number leads to its field, and an edit made offline is sen
   await page.context().setOffline(false);
   await see(page, 'Pay ₹117');
   expect((await task()).onSiteContact.phone).toBe('+919876543210');
+});
+
+test('a photo that is still uploading on Back joins the booking, and paying waits for it', async () => {
+  const { page, task } = await openReview();
+  const upload = new Promise((resolve) => page.route('**/v1/photos/*', resolve, { times: 1 }));
+  await press(page, 'Edit description');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, /Choose photos/)]);
+  await chooser.setFiles({ name: 'list.jpg', buffer: await phonePhoto(), mimeType: 'image/jpeg' });
+  const held = await upload;
+  await button(page, 'Back').click();
+  await expect.poll(() => button(page, 'Pay ₹117').isDisabled()).toBe(true);
+  await held.continue();
+  await expect.poll(async () => (await task()).photoIds).toHaveLength(1);
 });
 
 test('a price that changed with its quote is shown again before it can be paid', async () => {

@@ -35,6 +35,13 @@ test('in the demo a partner on another continent gets offers, on any screen, unt
   await onlineSwitch(page).click();
   await see(page, 'Demo location');
   await page.getByRole('group', { name: 'Offer: Shopping, ₹111' }).waitFor();
+  // The server's clock is now ahead of the phone's, which the next reply tells it.
+  await world.advance(25_000);
+  await press(page, 'Earnings', 'tab');
+  await see(page, 'No earnings yet');
+  await press(page, /^Home/, 'tab');
+  const secondsLeft = async () => Number.parseInt(await page.getByText(/s left$/).innerText(), 10);
+  await expect.poll(secondsLeft).toBeLessThan(22);
   await customer.api.cancelTask({ taskId: first.id, feeMinor: 0 });
   await see(page, 'Waiting for offers');
 

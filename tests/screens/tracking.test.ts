@@ -81,6 +81,8 @@ test('the code and an extra charge are in view on a small phone, and an unpaid e
   await expect.poll(() => code.boundingBox().then(({ y, height }) => y + height)).toBeLessThan(request.y);
   expect(await readAloud(page)).toContain('Completion code: 0, 4, 0, 7');
 
+  await press(page, 'Chat');
+  await press(page, 'See the request');
   await press(page, 'Approve and pay ₹50');
   await see(page, 'Confirm payment');
   await press(page, 'Back');

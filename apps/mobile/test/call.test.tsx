@@ -58,6 +58,23 @@ test('a refused microphone leads to the settings', async () => {
   expect(openSettings).toHaveBeenCalledTimes(1);
 });
 
+test('the development stub shows a test stream with no camera or WebRTC', async () => {
+  const { customer, partner, taskId } = await taskUnderWay();
+  installCallModules(false);
+  process.env.EXPO_PUBLIC_CALLS = 'stub';
+  try {
+    const { meetingRef } = await partner.api.startCall({ taskId });
+    await partner.api.joinCall({ meetingRef });
+    const { press, see } = await open(customer, '/');
+    await press('Answer');
+    await see('Test stream');
+    await press('End call');
+    await waitFor(async () => expect((await partner.api.listLiveCalls()).calls).toEqual([]), patiently);
+  } finally {
+    delete process.env.EXPO_PUBLIC_CALLS;
+  }
+});
+
 test('Expo Go says that calls need a development build, and offers chat', async () => {
   const { customer, partner, taskId } = await taskUnderWay();
   installCallModules(false);

@@ -1,9 +1,13 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
 import { Slot } from 'expo-router';
 import { useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import NativeMapView from 'react-native-maps';
 import { WebSocketServer } from 'ws';
+import { toast } from '@/device';
 import { AppShell, Button, CodeField, ConfirmDialog, MapSheet, MapView, Screen, SwipeRow, Text } from '@/ui';
 import { renderRoutes } from './support/render';
 
@@ -65,6 +69,33 @@ test('a map sheet names its stops, and a row in it asks before acting', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Yes' }));
   expect(remove).toHaveBeenCalledTimes(1);
 });
+
+test('the map gets its padding only once it is ready', () => {
+  Constants.expoConfig.extra = { hasGoogleMapsKey: true };
+  show(() => <MapView insets={{ top: 10, bottom: 300 }} />);
+  const map = () => screen.UNSAFE_getByType(NativeMapView);
+  expect(map().props.mapPadding).toBeUndefined();
+  act(() => map().props.onMapReady());
+  expect(map().props.mapPadding).toEqual({ top: 10, bottom: 300, left: 0, right: 0 });
+});
+
+if (Platform.OS === 'android') {
+  test('Back goes where the arrow goes', () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    const back = jest.fn();
+    show(() => <Screen title="Where to?" back={back} />);
+    for (const [, onBack] of listen.mock.calls.toReversed()) if (onBack()) break;
+    expect(back).toHaveBeenCalledTimes(1);
+  });
+} else {
+  test('in Expo Go a toast is drawn by the app, and blocks nothing', () => {
+    const lookUp = jest.spyOn(require('expo-modules-core'), 'requireOptionalNativeModule').mockReturnValue(null);
+    show(() => <Screen title="Home" />);
+    act(() => toast('Code copied'));
+    expect(screen.getByText('Code copied')).toBeOnTheScreen();
+    lookUp.mockRestore();
+  });
+}
 
 test('requests and sockets reach a real server', async () => {
   const server = createServer((_request, response) => response.end('over http'));

@@ -32,6 +32,12 @@ export function formatMinutes(totalMinutes: number): string {
   return minutes === 0 ? t('common.hours', { hours }) : t('common.hoursAndMinutes', { hours, minutes });
 }
 
+/** As on a stopwatch: "0:07", "12:40", "75:03". */
+export function formatStopwatch(lengthMs: number): string {
+  const seconds = Math.max(0, Math.floor(lengthMs / SECOND_MS));
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
 /** "just now", "40 s ago", "3 min ago". */
 export function formatAge(ageMs: number): string {
   if (ageMs < 15 * SECOND_MS) return t('common.justNow');

@@ -2,7 +2,6 @@ import { isRefusal, type OutputOf, SIGN_IN_CODE_DIGITS } from '@errand/contract'
 import { SECOND_MS } from '@errand/domain';
 import { describeError, t } from '@errand/messages';
 import { type ReactNode, useEffect, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import type { SignInMethod } from '@/data/signIn';
 import { useCommand } from '@/data/useCommand';
 import { toast } from '@/device';
@@ -52,14 +51,6 @@ export function CodeStep({ method, sent, proof, onCode, onChangeIdentifier, Fail
       toast(t('signIn.code.resent'));
     },
   });
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    return BackHandler.addEventListener('hardwareBackPress', () => {
-      onChangeIdentifier();
-      return true;
-    }).remove;
-  }, [onChangeIdentifier]);
 
   function type(digits: string): void {
     setCode(digits);

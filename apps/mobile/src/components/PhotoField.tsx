@@ -1,8 +1,9 @@
 import { MAX_PHOTOS } from '@errand/domain';
 import { t } from '@errand/messages';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { uploadPhoto } from '@/data/photos';
+import type { LocalPhoto } from '@/device';
 import { Field, Icon, type IconName, radius, space, Text, Touchable, useTheme } from '@/ui';
 import { PhotoStrip } from './PhotoStrip';
 import { TILE_SIDE } from './PhotoTile';
@@ -23,37 +24,25 @@ function AddTile({ icon, caption, label, onPress }: AddTileProps): ReactNode {
 interface Props {
   /** The ids of uploaded photos. */
   value: string[];
-  onChange: (photoIds: string[]) => void;
-  /** True while a photo is on its way up, and so is not yet in `value`. */
-  onBusyChange?: (isBusy: boolean) => void;
+  /** Also called after the field has gone, when an upload outlasts its screen. */
+  onAdd: (photoId: string) => void;
+  onRemove: (photoId: string) => void;
+  /** Names the field for `useIsAddingPhotos`. */
+  pickerKey: string;
   /** Makes it a field for one required picture, in these words. */
   single?: { label: string; hint: string; error?: string };
 }
 
 /** A task's photos by default, with its own label. */
-export function PhotoField({ value, onChange, onBusyChange, single }: Props): ReactNode {
-  // Uploads end long after the render that started them.
-  const latest = useRef({ value, onChange });
-  useEffect(() => {
-    latest.current = { value, onChange };
-  });
-  const picker = usePhotoPicker(
-    value.length,
-    async (photo) => {
-      const photoId = await uploadPhoto(photo);
-      latest.current.value = [...latest.current.value, photoId];
-      latest.current.onChange(latest.current.value);
-    },
-    single ? 1 : MAX_PHOTOS,
-  );
-  const reportBusy = useEffectEvent((isBusy: boolean) => onBusyChange?.(isBusy));
-  useEffect(() => reportBusy(picker.isBusy), [picker.isBusy]);
+export function PhotoField({ value, onAdd, onRemove, pickerKey, single }: Props): ReactNode {
+  const upload = (photo: LocalPhoto): Promise<void> => uploadPhoto(photo).then(onAdd);
+  const picker = usePhotoPicker(pickerKey, value.length, upload, single ? 1 : MAX_PHOTOS);
 
   const hint = t(value.length < MAX_PHOTOS ? 'photos.hint' : 'photos.full', { max: MAX_PHOTOS });
   const words = single ?? { label: t('photos.field'), optional: true, hint: picker.isBusy ? t('photos.adding') : hint };
   return (
     <Field {...words}>
-      <PhotoStrip photoIds={value} onRemove={(photoId) => onChange(value.filter((id) => id !== photoId))}>
+      <PhotoStrip photoIds={value} onRemove={onRemove}>
         {picker.busyTiles}
         {picker.hasRoom ? (
           <>

@@ -45,7 +45,9 @@ export function StopList<Item extends Stop>({ stops, renderAction }: Props<Item>
               </Text>
             ) : null}
           </Column>
-          {renderAction ? <View>{renderAction(stop, number - 1)}</View> : null}
+          {renderAction ? (
+            <View style={number < stops.length && { paddingBottom: space.lg }}>{renderAction(stop, number - 1)}</View>
+          ) : null}
         </Row>
       ))}
     </View>

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { nowMs } from '@/data/client';
 import { useSession } from '@/data/session';
-import { Badge, Column, IconTile, Row, space, Text, type Tone, Touchable } from '@/ui';
+import { Badge, Column, IconTile, Row, space, Text, type Tone, Touchable, useIsCramped } from '@/ui';
 import { categoryIcons } from './categoryIcons';
 import { taskHref } from './taskHref';
 
@@ -40,6 +40,7 @@ export function TaskRow({ task }: { task: TaskSummary }): ReactNode {
   const amount = formatMoney(task.amountMinor, task.currency);
   const when = whenOf(task);
   const unread = task.unreadCount > 0 && t('chat.unread', { count: task.unreadCount });
+  const isCramped = useIsCramped();
   const about = task.description || task.locality;
   return (
     <Touchable
@@ -47,7 +48,7 @@ export function TaskRow({ task }: { task: TaskSummary }): ReactNode {
       onPress={() => router.push(hrefOf(role, task))}
       style={{ flexDirection: 'row', gap: space.md, paddingVertical: space.md }}
     >
-      <IconTile name={categoryIcons[task.category]} tint={task.category} size={48} />
+      {isCramped ? null : <IconTile name={categoryIcons[task.category]} tint={task.category} size={48} />}
       <Column grow gap="xs">
         <Row justify="space-between" align="flex-start">
           <Text bold>{category}</Text>

@@ -1,8 +1,10 @@
 import { isRefusal } from '@errand/contract';
 import { MAX_PHOTOS } from '@errand/domain';
 import { describeError, t } from '@errand/messages';
-import { type ComponentProps, type ReactNode, useState } from 'react';
-import { type LocalPhoto, openSettings, type PhotoSource, type PickedPhoto, pickPhotos } from '@/device';
+import { useNavigation } from 'expo-router';
+import type { ComponentProps, ReactNode } from 'react';
+import { create } from 'zustand';
+import { type LocalPhoto, openSettings, type PhotoSource, type PickedPhoto, pickPhotos, toast } from '@/device';
 import { Notice } from '@/ui';
 import { PhotoTile } from './PhotoTile';
 
@@ -18,21 +20,36 @@ interface PhotoPicker {
 
 type Problem = ComponentProps<typeof Notice>;
 
+type Progress = { busyCount: number; problem: Problem | null };
+const IDLE: Progress = { busyCount: 0, problem: null };
+
+/** Kept outside the screens, so that someone who leaves and comes back finds their photos on the way, or the retry. */
+const useProgress = create<Partial<Record<string, Progress>>>(() => ({}));
+
+export function useIsAddingPhotos(pickerKey: string): boolean {
+  return useProgress((all) => Boolean(all[pickerKey]?.busyCount));
+}
+
 /** Picks photos up to the limit, and hands each to `take` once shrunk. One that fails does not stop the others. */
 export function usePhotoPicker(
+  pickerKey: string,
   heldCount: number,
   take: (photo: LocalPhoto) => Promise<void> | void,
   max: number = MAX_PHOTOS,
 ): PhotoPicker {
-  const [busyCount, setBusyCount] = useState(0);
-  const [problem, setProblem] = useState<Problem | null>(null);
+  const { busyCount, problem } = useProgress((all) => all[pickerKey] ?? IDLE);
+  const navigation = useNavigation();
+  const change = (update: (before: Progress) => Partial<Progress>): void =>
+    useProgress.setState(({ [pickerKey]: before = IDLE }) => ({ [pickerKey]: { ...before, ...update(before) } }));
+  const setProblem = (found: Problem | null): void => change(() => ({ problem: found }));
+  const countBusy = (added: number): void => change((before) => ({ busyCount: before.busyCount + added }));
   const room = max - heldCount - busyCount;
 
   async function takeAll(picked: PickedPhoto[]): Promise<void> {
     const wanted = picked.slice(0, room);
     const unsent: PickedPhoto[] = [];
     setProblem(picked.length > room ? { tone: 'warning', message: t('photos.tooMany', { max }) } : null);
-    setBusyCount((count) => count + wanted.length);
+    countBusy(wanted.length);
     for (const photo of wanted) {
       try {
         await take(await photo.shrink());
@@ -41,8 +58,9 @@ export function usePhotoPicker(
         if (isRefusal(error, 'offline', 'unavailable', 'internal')) unsent.push(photo);
         const retry = { label: t('common.retry'), onPress: () => void takeAll(unsent) };
         setProblem({ tone: 'danger', message: describeError(error), action: unsent.length > 0 ? retry : undefined });
+        if (!navigation.isFocused()) toast(t('photos.notAdded'), 'error');
       }
-      setBusyCount((count) => count - 1);
+      countBusy(-1);
     }
   }
 

@@ -4,16 +4,13 @@ import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api, client, nowMs } from './client';
 import { useFeedEvents } from './feedEvents';
-import { queryClient } from './queryClient';
+import { fetchAfresh, queryClient } from './queryClient';
 
 const liveCallsKey = ['calls'] as const;
 const RING_GRACE_MS = 5 * SECOND_MS;
 
 function refreshLiveCalls(): void {
-  // Cancelled first, or a first fetch already under way would be taken for the answer.
-  void queryClient
-    .cancelQueries({ queryKey: liveCallsKey })
-    .then(() => queryClient.invalidateQueries({ queryKey: liveCallsKey }));
+  void fetchAfresh(liveCallsKey);
 }
 
 /** The account's calls that are ringing or under way. Never kept on the device, where they would ring again. */

@@ -2,7 +2,7 @@ import type { Duty, FeedItem, Offer, TaskSummary } from '@errand/contract';
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { useEffect, useReducer } from 'react';
 import { api, nowMs } from './client';
-import { queryClient } from './queryClient';
+import { fetchAfresh, queryClient } from './queryClient';
 import { useTaskList } from './tasks';
 
 const dutyKey = ['duty'] as const;
@@ -11,10 +11,8 @@ export function useDuty(): UseQueryResult<Duty> {
   return useQuery({ queryKey: dutyKey, queryFn: () => api.getDuty() });
 }
 
-export async function refreshDuty(): Promise<void> {
-  // A reply that is already on its way may be older than what prompted this.
-  await queryClient.cancelQueries({ queryKey: dutyKey });
-  await queryClient.invalidateQueries({ queryKey: dutyKey });
+export function refreshDuty(): Promise<void> {
+  return fetchAfresh(dutyKey);
 }
 
 /** Takes a command's reply. The feed may have overtaken it with an offer, so the server is asked once more. */

@@ -3,7 +3,7 @@ import type { Role } from '@errand/domain';
 import { type InfiniteData, type UseInfiniteQueryResult, useInfiniteQuery } from '@tanstack/react-query';
 import { api } from './client';
 import { feedKey } from './feedEvents';
-import { queryClient } from './queryClient';
+import { fetchAfresh, queryClient } from './queryClient';
 import { useSession } from './session';
 
 type FeedPage = OutputOf<'listFeed'>;
@@ -53,9 +53,7 @@ export function cacheFeedItem(item: FeedItem): void {
   if (state?.data && state.fetchStatus === 'idle' && item.seq === newestSeq + 1) {
     changeNewestPage((page) => ({ ...page, items: [item, ...page.items] }));
   } else {
-    void queryClient
-      .cancelQueries({ queryKey: feedKey })
-      .then(() => queryClient.invalidateQueries({ queryKey: feedKey }));
+    void fetchAfresh(feedKey);
   }
 }
 

@@ -15,6 +15,12 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Drops a request that is under way, whose reply may be older than what prompted this, and asks again. */
+export async function fetchAfresh(queryKey: readonly unknown[]): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 /**
  * Restores the last known state, for a cold start with no network, and keeps saving it until stopped.
  * A query opts out with `meta: { isPassing: true }`.

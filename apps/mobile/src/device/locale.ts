@@ -1,9 +1,4 @@
-import { getCalendars, getLocales } from 'expo-localization';
-
-/** An IANA name such as "Asia/Kolkata". */
-export function deviceTimeZone(): string {
-  return getCalendars()[0].timeZone ?? 'UTC';
-}
+import { getLocales } from 'expo-localization';
 
 /** A two-letter country code such as "IN". */
 export function deviceRegion(): string | null {

@@ -9,4 +9,11 @@ export type LocalNotification = { title: string; body?: string; href: string };
 
 export type ToastKind = 'done' | 'error' | 'none';
 
-export type ToastHostProps = { dark: boolean };
+export const TOAST_SECONDS = 3;
+
+export type ToastHostProps = {
+  dark: boolean;
+  colors: Record<'text' | 'background', string>;
+  /** Puts toasts this far above the bottom edge. Without it they sit in the top bar. */
+  bottom?: number;
+};

@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, ThemeProvider, useSegments } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect, useMemo } from 'react';
@@ -7,6 +7,16 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ToastHost } from '@/device';
 import { useTheme } from './theme';
 import { size } from './tokens';
+
+/** Clears the tab bar, and the partner's online switch above it. */
+const TOAST_ABOVE_TABS = 156;
+
+/** A tab screen has its title where other screens have a top bar, so there toasts keep to the bottom. */
+function Toasts(): ReactNode {
+  const { colors, dark } = useTheme();
+  const segments: string[] = useSegments();
+  return <ToastHost dark={dark} colors={colors} bottom={segments.includes('(tabs)') ? TOAST_ABOVE_TABS : undefined} />;
+}
 
 /** Wraps the root layout. The router already provides the safe area. */
 export function AppShell({ children }: { children: ReactNode }): ReactNode {
@@ -25,7 +35,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
       <View style={[styles.column, { backgroundColor: colors.background, boxShadow: `0 0 0 1px ${colors.line}` }]}>
         <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
       </View>
-      <ToastHost dark={dark} />
+      <Toasts />
     </GestureHandlerRootView>
   );
 }

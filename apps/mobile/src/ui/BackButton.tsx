@@ -2,6 +2,7 @@ import { t } from '@errand/messages';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { IconButton } from './IconButton';
+import { useAndroidBack } from './useAndroidBack';
 
 /** True goes to the previous screen; a function takes over. */
 export type Back = boolean | (() => void);
@@ -12,10 +13,19 @@ export function goBack(): void {
   else router.replace('/');
 }
 
+/** Android's own Back then does the same as the arrow. */
+function OwnWayBack({ onBack }: { onBack: () => void }): null {
+  useAndroidBack(onBack);
+  return null;
+}
+
 export function BackButton({ back, floating }: { back?: Back; floating?: boolean }): ReactNode {
   if (!back) return null;
   const onPress = back === true ? goBack : back;
   return (
-    <IconButton icon="arrow-left" label={t('ui.back')} onPress={onPress} variant={floating ? 'floating' : 'plain'} />
+    <>
+      <IconButton icon="arrow-left" label={t('ui.back')} onPress={onPress} variant={floating ? 'floating' : 'plain'} />
+      {back === true ? null : <OwnWayBack onBack={back} />}
+    </>
   );
 }

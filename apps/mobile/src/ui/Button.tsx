@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useTheme } from './theme';
 import { type ColorName, radius, size, space } from './tokens';
+import { useIsCramped } from './useIsCramped';
 
 type Look = { ground?: ColorName; ink: ColorName };
 
@@ -35,8 +36,9 @@ export type ButtonProps = {
 };
 
 export function Button(props: ButtonProps): ReactNode {
-  const { label, onPress, variant = 'filled', icon, busy = false, disabledReason, compact, grow } = props;
+  const { label, onPress, variant = 'filled', busy = false, disabledReason, compact, grow } = props;
   const { colors } = useTheme();
+  const icon = useIsCramped() ? undefined : props.icon;
   const disabled = Boolean(props.disabled || disabledReason);
   const usual: Look = buttonLooks[variant];
   const { ground, ink }: Look = disabled ? { ground: usual.ground && 'surface', ink: 'muted' } : usual;

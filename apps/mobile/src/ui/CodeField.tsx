@@ -37,7 +37,7 @@ export function CodeField(props: CodeFieldProps): ReactNode {
           {Array.from({ length }, (_, place) => place).map((place) => (
             <View
               key={place}
-              style={[styles.box, inputFrame(colors, focused && place === cursor, Boolean(text.error))]}
+              style={[styles.box, inputFrame(colors, focused && !disabled && place === cursor, Boolean(text.error))]}
             >
               <Text variant="title" role="none" tabular maxFontSizeMultiplier={1.4}>
                 {value[place]}

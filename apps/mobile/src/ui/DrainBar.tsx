@@ -1,37 +1,15 @@
 import { t } from '@errand/messages';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { Row } from './layout';
 import { Text } from './Text';
 import { useTheme } from './theme';
 
-type DrainBarProps = {
-  label: string;
-  /** When the bar is empty, on this device's clock. */
-  deadlineMs: number;
-  totalMs: number;
-  onDrained?: () => void;
-};
+type DrainBarProps = { label: string; leftMs: number; totalMs: number };
 
-export function DrainBar({ label, deadlineMs, totalMs, onDrained }: DrainBarProps): ReactNode {
+export function DrainBar({ label, totalMs, ...time }: DrainBarProps): ReactNode {
   const { colors } = useTheme();
-  const tickMs = useReducedMotion() ? 1000 : 100;
-  const [nowMs, setNowMs] = useState(Date.now);
-  const reportDrained = useEffectEvent(() => onDrained?.());
-
-  useEffect(() => {
-    const timer = setInterval(() => {
-      const tickedMs = Date.now();
-      setNowMs(tickedMs);
-      if (tickedMs < deadlineMs) return;
-      clearInterval(timer);
-      reportDrained();
-    }, tickMs);
-    return () => clearInterval(timer);
-  }, [deadlineMs, tickMs]);
-
-  const leftMs = Math.min(totalMs, Math.max(0, deadlineMs - nowMs));
+  const leftMs = Math.min(totalMs, Math.max(0, time.leftMs));
   const share = leftMs / totalMs;
   const ink = share < 0.25 ? 'warning' : 'accent';
   const left = t('ui.secondsLeft', { seconds: Math.ceil(leftMs / 1000) });

@@ -13,7 +13,7 @@ export type FieldText = {
   error?: string | null;
 };
 
-export function FieldError({ message }: { message: string }): ReactNode {
+function FieldError({ message }: { message: string }): ReactNode {
   return (
     <Row gap="xs" accessible role="alert" aria-live="polite" style={{ flexShrink: 1 }}>
       <Icon name="circle-alert" color="danger" size={16} />

@@ -10,6 +10,7 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { useTheme } from './theme';
 import { floatingShadow, radius, size, space } from './tokens';
+import { useIsCramped } from './useIsCramped';
 
 type MapSheetProps = {
   /** Draws the map, given how much of it the top buttons and the resting sheet cover. */
@@ -50,8 +51,8 @@ export function MapSheet({ renderMap, summary, pinned, back, actions, footer, ch
   const bottomInset = useBottomInset();
   const homeBar = footer ? 0 : bottomInset;
   const sheet = useRef<BottomSheet>(null);
-  const { height: windowHeight, fontScale } = useWindowDimensions();
-  const canPin = fontScale <= 1.3;
+  const { height: windowHeight } = useWindowDimensions();
+  const canPin = !useIsCramped();
   const [stageHeight, setStageHeight] = useState(windowHeight);
   const [handleHeight, setHandleHeight] = useState(96);
   const [index, setIndex] = useState(middle);
@@ -102,30 +103,32 @@ export function MapSheet({ renderMap, summary, pinned, back, actions, footer, ch
       <View testID="map-sheet" style={styles.fill} onLayout={measureStage}>
         {renderMap({ top: topBar, bottom: snapPoints[Math.min(index, middle)] ?? 0 })}
         <HandleContent value={handle}>
-          <BottomSheet
-            key={String(isCovered)}
-            ref={sheet}
-            index={middle}
-            snapPoints={snapPoints}
-            onChange={(next) => setIndex(Math.max(next, lowest))}
-            animateOnMount={false}
-            enableDynamicSizing={false}
-            enableContentPanningGesture={Platform.OS !== 'web'}
-            handleComponent={Handle}
-            backgroundComponent={Background}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-          >
-            {Platform.OS === 'web' ? (
-              // The library's own scroller ignores a mouse wheel until the sheet is at its highest.
-              <View style={{ height: Math.max(0, (snapPoints[Math.max(index, middle)] ?? 0) - handleHeight) }}>
-                <ScrollView>{content}</ScrollView>
-              </View>
-            ) : (
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
-            )}
-          </BottomSheet>
+          {isCovered ? null : (
+            <BottomSheet
+              ref={sheet}
+              index={middle}
+              snapPoints={snapPoints}
+              // It reports -1 for a height that was a resting one before the heights changed.
+              onChange={(next) => next >= lowest && setIndex(next)}
+              animateOnMount={false}
+              enableDynamicSizing={false}
+              enableContentPanningGesture={Platform.OS !== 'web'}
+              handleComponent={Handle}
+              backgroundComponent={Background}
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+            >
+              {Platform.OS === 'web' ? (
+                // The library's own scroller ignores a mouse wheel until the sheet is at its highest.
+                <View style={{ height: Math.max(0, (snapPoints[Math.max(index, middle)] ?? 0) - handleHeight) }}>
+                  <ScrollView>{content}</ScrollView>
+                </View>
+              ) : (
+                <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+              )}
+            </BottomSheet>
+          )}
         </HandleContent>
       </View>
       <View style={[styles.corner, { top: top + space.sm, left: space.lg }]}>

@@ -8,6 +8,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useTheme } from './theme';
 import { radius, space } from './tokens';
+import { useIsCramped } from './useIsCramped';
 
 export type Choice<Value> = { value: Value; label: string; detail?: string; icon?: IconName; disabled?: boolean };
 
@@ -23,6 +24,7 @@ type ChipProps = Omit<Choice<unknown>, 'value'> & {
 
 export function Chip({ label, detail, icon, disabled, selected, wide, fill, onPress }: ChipProps): ReactNode {
   const { colors } = useTheme();
+  const isCramped = useIsCramped();
   const ink = selected ? 'accent' : 'text';
   return (
     <Touchable
@@ -40,7 +42,7 @@ export function Chip({ label, detail, icon, disabled, selected, wide, fill, onPr
         disabled && { opacity: 0.4 },
       ]}
     >
-      {icon ? <Icon name={icon} color={ink} size={wide ? 22 : 18} /> : null}
+      {icon && !isCramped ? <Icon name={icon} color={ink} size={wide ? 22 : 18} /> : null}
       <Column gap="none" grow={wide} align={wide ? undefined : 'center'} style={{ flexShrink: 1 }}>
         <Text variant={wide ? 'body' : 'secondary'} bold tabular color={wide ? 'text' : ink}>
           {label}
@@ -104,9 +106,12 @@ export function ChoiceGroup<Value extends string | number>(props: ChoiceGroupPro
 /** Switches between views of one screen. Its parts are tabs to a screen reader. */
 export function Segmented<Value extends string>(props: OneOf<Value> & { label: string }): ReactNode {
   const { colors, dark } = useTheme();
+  // Equal shares would break the longest word.
+  const isCramped = useIsCramped();
   const thumb = { backgroundColor: dark ? colors.line : colors.background, borderColor: colors.line };
   return (
     <Row
+      wrap={isCramped}
       role="tablist"
       aria-label={props.label}
       gap="none"
@@ -121,7 +126,7 @@ export function Segmented<Value extends string>(props: OneOf<Value> & { label: s
           aria-selected={value === props.value}
           disabled={disabled}
           onPress={() => props.onChange(value)}
-          style={[styles.segment, value === props.value && thumb]}
+          style={[styles.segment, isCramped && styles.byWords, value === props.value && thumb]}
         >
           <Text variant="secondary" bold align="center" color={value === props.value ? 'text' : 'muted'}>
             {label}
@@ -153,8 +158,11 @@ const styles = StyleSheet.create({
   list: {},
   bleed: { marginHorizontal: -space.lg },
   track: { borderRadius: radius.card, padding: 2 },
+  byWords: { flexBasis: 'auto', paddingHorizontal: space.xs },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     justifyContent: 'center',
     borderRadius: radius.card - 2,
     borderWidth: 1,

@@ -20,8 +20,6 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
-import CreditCard from 'lucide-react-native/icons/credit-card';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import HandHelping from 'lucide-react-native/icons/hand-helping';
@@ -52,9 +50,7 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Route from 'lucide-react-native/icons/route';
 import Search from 'lucide-react-native/icons/search';
-import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
-import Share2 from 'lucide-react-native/icons/share-2';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -93,8 +89,6 @@ export const icons = {
   'circle-x': CircleX,
   clock: Clock,
   copy: Copy,
-  'credit-card': CreditCard,
-  ellipsis: Ellipsis,
   'file-text': FileText,
   flag: Flag,
   'hand-helping': HandHelping,
@@ -125,9 +119,7 @@ export const icons = {
   'refresh-cw': RefreshCw,
   route: Route,
   search: Search,
-  send: Send,
   settings: Settings,
-  'share-2': Share2,
   'shield-check': ShieldCheck,
   'shopping-bag': ShoppingBag,
   sparkles: Sparkles,

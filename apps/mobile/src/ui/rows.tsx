@@ -6,6 +6,7 @@ import { Column, Row } from './layout';
 import { Text, TitleAndDetail } from './Text';
 import { Touchable } from './Touchable';
 import { size, space, type TintName } from './tokens';
+import { useIsCramped } from './useIsCramped';
 
 type ListRowProps = {
   title: string;
@@ -27,9 +28,10 @@ type ListRowProps = {
 
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, detail, value, icon, tint, leading, trailing, onPress, label, numberOfLines, children } = props;
+  const isCramped = useIsCramped();
   const content = (
     <>
-      {icon ? <IconTile name={icon} tint={tint} /> : leading}
+      {icon && !isCramped ? <IconTile name={icon} tint={tint} /> : leading}
       <Column grow gap="none">
         <Text bold color={tint === 'danger' ? 'danger' : 'text'} numberOfLines={numberOfLines}>
           {title}

@@ -63,9 +63,6 @@ export const profile = {
 export const account = {
   title: 'Account',
   editProfile: 'Edit profile',
-  partnerRating_one: '{{average}} from {{count}} rating',
-  partnerRating_other: '{{average}} from {{count}} ratings',
-  partnerUnrated: 'Partner · no ratings yet',
   add: { phone: 'Add a phone number', email: 'Add an e-mail address' },
   addDetail: 'A second way to sign in',
   addExplained: 'We’ll send a code to check that it’s yours. After that you can sign in with either.',

@@ -19,6 +19,7 @@ export const call = {
   mute: 'Mute',
   unmute: 'Unmute',
   end: 'End call',
+  endToLeave: 'Tap End to leave the call',
   endCaption: 'End',
   videoOf: 'Video of {{name}}',
   ownVideo: 'Your own video',

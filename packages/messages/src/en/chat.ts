@@ -9,6 +9,7 @@ export const chat = {
   sent: 'Sent',
   read: 'Read',
   notSent: 'Not sent',
+  seeExtra: 'See the request',
   notSentToast: 'A chat message wasn’t sent',
   you: 'You',
   customer: 'Customer',
@@ -64,6 +65,7 @@ export const photos = {
   zoomOut: 'Zoom out',
   tooMany: 'Only {{max}} photos fit, so the rest were left out.',
   cameraDenied: 'The camera is turned off for this app. Allow it in Settings, or choose a photo instead.',
+  notAdded: 'A photo couldn’t be added',
   pickerFailed: 'That didn’t open. Try again, or add the photo the other way.',
   openSettings: 'Open settings',
 } as const;

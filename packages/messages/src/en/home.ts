@@ -32,6 +32,7 @@ export const home = {
     seeAll: 'See places and hours',
     listTitle: 'Where we work',
     alwaysOpen: 'Open 24 hours',
+    usuallyOpen: 'Usually open 24 hours',
     hours: '{{open}} – {{close}} local time',
     check: 'Check if I’m in the service area',
     inside: 'You’re in the service area',

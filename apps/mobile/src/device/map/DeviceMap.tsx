@@ -6,8 +6,12 @@ import { NativeMap } from './NativeMap';
 import { StopsWithoutMap } from './StopsWithoutMap';
 import type { DeviceMapProps } from './types';
 
+/** A phone's map is part of the app. */
+export function preloadMap(): void {}
+
 export function DeviceMap(props: DeviceMapProps): ReactNode {
   // Google's map crashes an Android build that has no key. Expo Go brings its own.
   const hasMap = Platform.OS !== 'android' || isRunningInExpoGo() || Constants.expoConfig?.extra?.hasGoogleMapsKey;
-  return hasMap ? <NativeMap {...props} /> : <StopsWithoutMap {...props} />;
+  // Android reads the colour scheme only when the map is created.
+  return hasMap ? <NativeMap key={String(props.dark)} {...props} /> : <StopsWithoutMap {...props} />;
 }

@@ -1,22 +1,25 @@
-import { lazy, type ReactNode, Suspense } from 'react';
+import { type ComponentType, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
 import { StopsWithoutMap } from './StopsWithoutMap';
 import type { DeviceMapProps } from './types';
 
-// A weak signal can fail the download, and the screen around the map must go on working.
-const LeafletMap = lazy(() =>
+const useLoaded = create<{ Content: ComponentType<DeviceMapProps> | null }>(() => ({ Content: null }));
+
+/** A weak signal can fail the download. The stops then show without a map, and the next map tries again. */
+export function preloadMap(): void {
   import('./LeafletMap').then(
-    (loaded) => ({ default: loaded.LeafletMap }),
-    () => ({ default: StopsWithoutMap }),
-  ),
-);
+    ({ LeafletMap }) => useLoaded.setState({ Content: LeafletMap }),
+    () => useLoaded.setState({ Content: StopsWithoutMap }),
+  );
+}
 
 export function DeviceMap(props: DeviceMapProps): ReactNode {
+  const { Content } = useLoaded();
+  useEffect(preloadMap, []);
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: props.colors.ground }]}>
-      <Suspense>
-        <LeafletMap {...props} />
-      </Suspense>
+      {Content ? <Content {...props} /> : null}
     </View>
   );
 }

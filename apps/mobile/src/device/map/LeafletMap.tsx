@@ -3,9 +3,8 @@ import './leafletMap.css';
 import { t } from '@errand/messages';
 import L from 'leaflet';
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { areaPolygons, boundsToShow, describeStop, fitPadding, framingKey } from './geometry';
-import { LeafletPartner, LeafletPin, useLayer } from './leafletLayers';
-import { StopPin, stopPinSize } from './pins';
+import { areaPolygons, boundsToShow, fitPadding, framingKey } from './geometry';
+import { LeafletPins, useLayer } from './leafletLayers';
 import type { DeviceMapProps } from './types';
 
 type ContentProps = DeviceMapProps & { map: L.Map };
@@ -50,7 +49,7 @@ function useFraming(props: ContentProps): void {
 }
 
 function MapContent(props: ContentProps): ReactNode {
-  const { map, stops, route, area, partner, onPress, tileUrl, colors, reducedMotion } = props;
+  const { map, route, area, onPress, tileUrl, colors } = props;
   useFraming(props);
 
   const tiles = useMemo(() => (tileUrl ? L.tileLayer(tileUrl, { referrerPolicy: 'origin' }) : null), [tileUrl]);
@@ -74,22 +73,7 @@ function MapContent(props: ContentProps): ReactNode {
     return () => void map.off('click', report);
   }, [map, onPress]);
 
-  return (
-    <>
-      {stops.map((stop, index) => (
-        <LeafletPin
-          key={describeStop(stop, index)}
-          map={map}
-          at={stop}
-          anchorX={stopPinSize.width / 2}
-          anchorY={stopPinSize.dot / 2}
-        >
-          <StopPin stop={stop} index={index} colors={colors} />
-        </LeafletPin>
-      ))}
-      {partner ? <LeafletPartner map={map} partner={partner} colors={colors} reducedMotion={reducedMotion} /> : null}
-    </>
-  );
+  return <LeafletPins {...props} />;
 }
 
 export function LeafletMap(props: DeviceMapProps): ReactNode {

@@ -4,31 +4,48 @@ import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } 
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { type LatLng as Coordinate, Marker, Polygon, Polyline } from 'react-native-maps';
 import { areaPolygons, boundsToShow, describeStop, fitPadding, framingKey } from './geometry';
-import { PartnerPin, StopPin, stopPinSize } from './pins';
-import type { DeviceMapProps, MapPartner } from './types';
+import { PartnerPin, StopPin } from './pins';
+import { placePins } from './placePins';
+import type { DeviceMapProps } from './types';
 import { useGlide } from './useGlide';
 
 function toCoordinate({ lat, lng }: LatLng): Coordinate {
   return { latitude: lat, longitude: lng };
 }
 
-type PartnerMarkerProps = Pick<DeviceMapProps, 'colors' | 'reducedMotion'> & { partner: MapPartner };
+const centre = { x: 0.5, y: 0.5 };
 
-function PartnerMarker({ partner, colors, reducedMotion }: PartnerMarkerProps): ReactNode {
-  const position = useGlide(partner, reducedMotion);
+function Pins({
+  stops,
+  partner,
+  colors,
+  reducedMotion,
+  lngPerPoint,
+}: DeviceMapProps & { lngPerPoint: number | null }): ReactNode {
+  const placed = placePins(stops, useGlide(partner, reducedMotion), lngPerPoint);
   return (
-    <Marker coordinate={toCoordinate(position)} anchor={{ x: 0.5, y: 0.5 }} zIndex={10}>
-      <PartnerPin label={partner.label} colors={colors} />
-    </Marker>
+    <>
+      {placed.stops.map(({ stop, at, side }, index) => (
+        <Marker key={describeStop(stop, index)} coordinate={toCoordinate(at)} anchor={centre} zIndex={2}>
+          <StopPin stop={stop} index={index} side={side} colors={colors} />
+        </Marker>
+      ))}
+      {partner && placed.partner ? (
+        <Marker coordinate={toCoordinate(placed.partner)} anchor={centre} zIndex={1}>
+          <PartnerPin label={partner.label} colors={colors} />
+        </Marker>
+      ) : null}
+    </>
   );
 }
 
 export function NativeMap(props: DeviceMapProps): ReactNode {
-  const { stops, route, area, partner, insets, interactive, onPress, dark, reducedMotion, colors } = props;
+  const { route, area, partner, insets, interactive, onPress, dark, reducedMotion, colors } = props;
   const map = useRef<MapView>(null);
   const movedByHand = useRef(false);
-  const [readyScheme, setReadyScheme] = useState<boolean>();
-  const ready = readyScheme === dark;
+  const [ready, setReady] = useState(false);
+  const [width, setWidth] = useState<number | null>(null);
+  const [lngSpan, setLngSpan] = useState<number | null>(null);
 
   const fit = useEffectEvent((): void => {
     const box = boundsToShow(props);
@@ -68,20 +85,21 @@ export function NativeMap(props: DeviceMapProps): ReactNode {
 
   return (
     <MapView
-      // Android reads the colour scheme only when the map is created.
-      key={String(dark)}
       ref={map}
       aria-label={t('ui.map.label')}
       style={StyleSheet.absoluteFill}
       userInterfaceStyle={dark ? 'dark' : 'light'}
-      mapPadding={{ ...insets, left: 0, right: 0 }}
+      // Android crashes on a padding that changes before the map is ready.
+      mapPadding={ready ? { ...insets, left: 0, right: 0 } : undefined}
       scrollEnabled={interactive}
       zoomEnabled={interactive}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => setReadyScheme(dark)}
+      onMapReady={() => setReady(true)}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onRegionChangeComplete={({ longitudeDelta }) => setLngSpan(longitudeDelta)}
       onPanDrag={() => {
         movedByHand.current = true;
       }}
@@ -91,17 +109,7 @@ export function NativeMap(props: DeviceMapProps): ReactNode {
       {route.length > 1 ? (
         <Polyline coordinates={route.map(toCoordinate)} strokeColor={colors.accent} strokeWidth={4} />
       ) : null}
-      {stops.map((stop, index) => (
-        <Marker
-          key={describeStop(stop, index)}
-          coordinate={toCoordinate(stop)}
-          anchor={{ x: 0.5, y: stopPinSize.dot / 2 / stopPinSize.height }}
-          centerOffset={{ x: 0, y: (stopPinSize.height - stopPinSize.dot) / 2 }}
-        >
-          <StopPin stop={stop} index={index} colors={colors} />
-        </Marker>
-      ))}
-      {partner ? <PartnerMarker partner={partner} colors={colors} reducedMotion={reducedMotion} /> : null}
+      <Pins {...props} lngPerPoint={width && lngSpan && lngSpan / width} />
     </MapView>
   );
 }

@@ -10,7 +10,7 @@ export function StopsWithoutMap({ stops, partner, insets, colors }: DeviceMapPro
     <View aria-label={t('ui.map.label')} style={[StyleSheet.absoluteFill, styles.stops, ground]}>
       {partner ? <PartnerPin label={partner.label} colors={colors} /> : null}
       {stops.map((stop, index) => (
-        <StopPin key={index} stop={stop} index={index} colors={colors} />
+        <StopPin key={index} stop={stop} index={index} side="below" colors={colors} />
       ))}
     </View>
   );

@@ -2,7 +2,7 @@ import type { LatLng } from '@errand/domain';
 import { t } from '@errand/messages';
 import type { DeviceMapProps, MapArea, MapInsets, MapStop } from './types';
 
-export type Bounds = { south: number; west: number; north: number; east: number };
+type Bounds = { south: number; west: number; north: number; east: number };
 
 /** About 450 m each way, so that a single pin is shown with its neighbourhood. */
 const marginDegrees = 0.004;
@@ -35,7 +35,7 @@ export function framingKey({ stops, partner, area, insets }: DeviceMapProps): st
 
 /** Leaves room for the pins' labels. */
 export function fitPadding({ top, bottom }: MapInsets): Record<'top' | 'right' | 'bottom' | 'left', number> {
-  return { top: top + 20, right: 64, bottom: bottom + 40, left: 64 };
+  return { top: top + 40, right: 64, bottom: bottom + 40, left: 64 };
 }
 
 export function describeStop(stop: MapStop, index: number): string {

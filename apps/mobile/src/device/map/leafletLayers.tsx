@@ -1,9 +1,11 @@
 import type { LatLng } from '@errand/domain';
 import L from 'leaflet';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { createPortal } from 'react-dom';
-import { PartnerPin, partnerPinSize } from './pins';
-import type { DeviceMapProps, MapPartner } from './types';
+import { describeStop } from './geometry';
+import { PartnerPin, StopPin, stopPinSize } from './pins';
+import { pinSize, placePins } from './placePins';
+import type { DeviceMapProps } from './types';
 import { useGlide } from './useGlide';
 
 export function useLayer(map: L.Map, layer: L.Layer | null): void {
@@ -13,28 +15,52 @@ export function useLayer(map: L.Map, layer: L.Layer | null): void {
   }, [map, layer]);
 }
 
-type PinProps = { map: L.Map; at: LatLng; anchorX: number; anchorY: number; raised?: boolean; children: ReactNode };
+type PinProps = { map: L.Map; at: LatLng; width: number; height: number; raised?: boolean; children: ReactNode };
 
 /** React draws the pin's content, so an address can never become markup. */
-export function LeafletPin({ map, at, anchorX, anchorY, raised = false, children }: PinProps): ReactNode {
+function LeafletPin({ map, at, width, height, raised = false, children }: PinProps): ReactNode {
   const { element, marker } = useMemo(() => {
     const html = document.createElement('div');
-    const icon = L.divIcon({ html, className: '', iconSize: [anchorX * 2, 0], iconAnchor: [anchorX, anchorY] });
+    const icon = L.divIcon({ html, className: '', iconSize: [width, height] });
     const options = { icon, interactive: false, keyboard: false, zIndexOffset: raised ? 1000 : 0 };
     return { element: html, marker: L.marker([0, 0], options) };
-  }, [anchorX, anchorY, raised]);
+  }, [width, height, raised]);
   useEffect(() => void marker.setLatLng([at.lat, at.lng]), [marker, at.lat, at.lng]);
   useLayer(map, marker);
   return createPortal(children, element);
 }
 
-type PartnerProps = Pick<DeviceMapProps, 'colors' | 'reducedMotion'> & { map: L.Map; partner: MapPartner };
+function useLngPerPoint(map: L.Map): number {
+  const subscribe = useCallback(
+    (onZoom: () => void) => {
+      map.on('zoomend', onZoom);
+      return () => void map.off('zoomend', onZoom);
+    },
+    [map],
+  );
+  return 360 / L.CRS.EPSG3857.scale(useSyncExternalStore(subscribe, () => map.getZoom()));
+}
 
-export function LeafletPartner({ map, partner, colors, reducedMotion }: PartnerProps): ReactNode {
-  const position = useGlide(partner, reducedMotion);
+export function LeafletPins({
+  map,
+  stops,
+  partner,
+  colors,
+  reducedMotion,
+}: DeviceMapProps & { map: L.Map }): ReactNode {
+  const placed = placePins(stops, useGlide(partner, reducedMotion), useLngPerPoint(map));
   return (
-    <LeafletPin map={map} at={position} anchorX={partnerPinSize / 2} anchorY={partnerPinSize / 2} raised>
-      <PartnerPin label={partner.label} colors={colors} />
-    </LeafletPin>
+    <>
+      {placed.stops.map(({ stop, at, side }, index) => (
+        <LeafletPin key={describeStop(stop, index)} map={map} at={at} {...stopPinSize} raised>
+          <StopPin stop={stop} index={index} side={side} colors={colors} />
+        </LeafletPin>
+      ))}
+      {partner && placed.partner ? (
+        <LeafletPin map={map} at={placed.partner} width={pinSize.partner} height={pinSize.partner}>
+          <PartnerPin label={partner.label} colors={colors} />
+        </LeafletPin>
+      ) : null}
+    </>
   );
 }

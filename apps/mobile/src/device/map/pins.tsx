@@ -2,14 +2,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { describeStop } from './geometry';
+import { type LabelSide, pinSize, shortLabel } from './placePins';
 import type { MapColors, MapStop } from './types';
 
-export const stopPinSize = { width: 132, height: 54, dot: 28 };
-export const partnerPinSize = 52;
+/** The dot is in the middle, with room for the label on either side. */
+export const stopPinSize = {
+  width: pinSize.labelWidth,
+  height: pinSize.dot + 2 * (pinSize.labelHeight + 2 * pinSize.gap),
+};
 
-type StopPinProps = { stop: MapStop; index: number; colors: MapColors };
+type StopPinProps = { stop: MapStop; index: number; side: LabelSide; colors: MapColors };
 
-export function StopPin({ stop, index, colors }: StopPinProps): ReactNode {
+export function StopPin({ stop, index, side, colors }: StopPinProps): ReactNode {
   const fill = stop.done ? colors.muted : colors.text;
   return (
     <View accessible role="img" aria-label={describeStop(stop, index)} style={styles.stop}>
@@ -18,11 +22,13 @@ export function StopPin({ stop, index, colors }: StopPinProps): ReactNode {
           {stop.done ? '✓' : index + 1}
         </Text>
       </View>
-      <View style={[styles.tag, { backgroundColor: colors.background }]}>
-        <Text allowFontScaling={false} numberOfLines={1} style={[styles.label, { color: colors.text }]}>
-          {stop.label}
-        </Text>
-      </View>
+      {side && stop.label ? (
+        <View style={[styles.tag, styles[side], { backgroundColor: colors.background }]}>
+          <Text allowFontScaling={false} numberOfLines={1} style={[styles.label, { color: colors.text }]}>
+            {shortLabel(stop.label)}
+          </Text>
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -30,7 +36,7 @@ export function StopPin({ stop, index, colors }: StopPinProps): ReactNode {
 export function PartnerPin({ label, colors }: { label: string; colors: MapColors }): ReactNode {
   return (
     <View accessible role="img" aria-label={label}>
-      <Svg width={partnerPinSize} height={partnerPinSize} viewBox="0 0 52 52">
+      <Svg width={pinSize.partner} height={pinSize.partner} viewBox="0 0 52 52">
         <Circle cx={26} cy={26} r={26} fill={colors.accent} opacity={0.2} />
         <Circle cx={26} cy={26} r={16} fill={colors.accent} stroke={colors.background} strokeWidth={3} />
         <Circle cx={26} cy={22} r={3.6} fill={colors.onAccent} />
@@ -43,17 +49,26 @@ export function PartnerPin({ label, colors }: { label: string; colors: MapColors
 const shadow = '0 1px 4px rgba(0, 0, 0, 0.25)';
 
 const styles = StyleSheet.create({
-  stop: { width: stopPinSize.width, height: stopPinSize.height, alignItems: 'center', gap: 2 },
+  stop: { ...stopPinSize, alignItems: 'center', justifyContent: 'center' },
   dot: {
-    width: stopPinSize.dot,
-    height: stopPinSize.dot,
-    borderRadius: stopPinSize.dot / 2,
+    width: pinSize.dot,
+    height: pinSize.dot,
+    borderRadius: pinSize.dot / 2,
     borderWidth: 2,
     alignItems: 'center',
     justifyContent: 'center',
     boxShadow: shadow,
   },
   number: { fontSize: 13, fontWeight: '600' },
-  tag: { maxWidth: '100%', borderRadius: 6, paddingHorizontal: 6, paddingVertical: 2, boxShadow: shadow },
+  above: { top: pinSize.gap },
+  below: { bottom: pinSize.gap },
+  tag: {
+    position: 'absolute',
+    maxWidth: '100%',
+    borderRadius: 6,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    boxShadow: shadow,
+  },
   label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 });

@@ -3,14 +3,18 @@ import { useEffect, useRef, useState } from 'react';
 
 const glideMs = 1000;
 
-/** A position that travels to its target instead of jumping there. */
-export function useGlide({ lat, lng }: LatLng, reducedMotion: boolean): LatLng {
-  const [position, setPosition] = useState<LatLng>({ lat, lng });
+/** A position that travels to its target instead of jumping there. The first one appears at once. */
+export function useGlide(target: LatLng | null | undefined, reducedMotion: boolean): LatLng | null {
+  const [position, setPosition] = useState<LatLng | null>(null);
   const latest = useRef(position);
+  const { lat, lng } = target ?? {};
 
   useEffect(() => {
     const from = latest.current;
-    if (from.lat === lat && from.lng === lng) return;
+    if (lat === undefined || lng === undefined || !from) {
+      latest.current = lat === undefined || lng === undefined ? null : { lat, lng };
+      return setPosition(latest.current);
+    }
     const startedMs = Date.now();
     let frame = requestAnimationFrame(function advance(): void {
       const left = reducedMotion ? 0 : Math.max(0, 1 - (Date.now() - startedMs) / glideMs);

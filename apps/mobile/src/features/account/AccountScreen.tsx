@@ -1,9 +1,9 @@
-import type { PartnerCard, ProfileInput } from '@errand/contract';
+import type { ProfileInput } from '@errand/contract';
 import { t } from '@errand/messages';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { DemoSwitch } from '@/components/DemoSwitch';
-import { PartnerAvatar } from '@/components/PartnerAvatar';
+import { PartnerRow } from '@/components/PartnerRow';
 import { SupportContact } from '@/components/SupportContact';
 import { useSession } from '@/data/session';
 import { Avatar, Column, Divider, ListRow, Screen } from '@/ui';
@@ -23,14 +23,6 @@ function CustomerHeader({ profile }: { profile: ProfileInput }): ReactNode {
   );
 }
 
-function PartnerHeader({ partner }: { partner: PartnerCard }): ReactNode {
-  const rating =
-    partner.ratingAvg === null
-      ? t('account.partnerUnrated')
-      : t('account.partnerRating', { average: partner.ratingAvg.toFixed(1), count: partner.ratingCount });
-  return <ListRow leading={<PartnerAvatar partner={partner} size={56} />} title={partner.name} detail={rating} />;
-}
-
 const methodIcons = { phone: 'phone', email: 'mail' } as const;
 
 export function AccountScreen(): ReactNode {
@@ -41,7 +33,7 @@ export function AccountScreen(): ReactNode {
   return (
     <Screen title={t('account.title')} gap="lg">
       {isCustomer && account.profile ? <CustomerHeader profile={account.profile} /> : null}
-      {!isCustomer && account.partner ? <PartnerHeader partner={account.partner} /> : null}
+      {!isCustomer && account.partner ? <PartnerRow partner={account.partner} /> : null}
       <DemoSwitch />
       <Column gap="none">
         {(['phone', 'email'] as const).map((method) => {

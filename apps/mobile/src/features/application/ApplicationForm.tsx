@@ -1,7 +1,7 @@
 import { ApplicationInput } from '@errand/contract';
 import { t } from '@errand/messages';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useId } from 'react';
 import { type Control, useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import type { z } from 'zod';
@@ -9,6 +9,7 @@ import { ControlledTextField } from '@/components/ControlledTextField';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { PhotoField } from '@/components/PhotoField';
+import { useIsAddingPhotos } from '@/components/usePhotoPicker';
 import { cacheApplication } from '@/data/application';
 import { useCommand } from '@/data/useCommand';
 import { Button, Notice, Screen } from '@/ui';
@@ -16,10 +17,10 @@ import { Button, Notice, Screen } from '@/ui';
 interface PictureProps {
   control: Control<z.input<typeof ApplicationInput>, unknown, z.output<typeof ApplicationInput>>;
   kind: 'photo' | 'document';
-  onBusyChange: (isBusy: boolean) => void;
+  pickerKey: string;
 }
 
-function Picture({ control, kind, onBusyChange }: PictureProps): ReactNode {
+function Picture({ control, kind, pickerKey }: PictureProps): ReactNode {
   const { field, fieldState } = useController({ control, name: kind === 'photo' ? 'photoId' : 'documentPhotoId' });
   const label = t(`application.${kind}`);
   const error = fieldState.invalid ? t(`application.${kind}Needed`) : undefined;
@@ -28,16 +29,18 @@ function Picture({ control, kind, onBusyChange }: PictureProps): ReactNode {
       <PhotoField
         single={{ label, error, hint: t(`application.${kind}Hint`) }}
         value={field.value ? [field.value] : []}
-        onChange={([photoId]) => field.onChange(photoId ?? '')}
-        onBusyChange={onBusyChange}
+        onAdd={field.onChange}
+        onRemove={() => field.onChange('')}
+        pickerKey={pickerKey}
       />
     </View>
   );
 }
 
 export function ApplicationForm({ name, onSent }: { name: string; onSent: () => void }): ReactNode {
-  const [isPhotoBusy, setPhotoBusy] = useState(false);
-  const [isDocumentBusy, setDocumentBusy] = useState(false);
+  const keys = { photo: useId(), document: useId() };
+  const isPhotoBusy = useIsAddingPhotos(keys.photo);
+  const isDocumentBusy = useIsAddingPhotos(keys.document);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(ApplicationInput),
     defaultValues: { name, photoId: '', documentPhotoId: '', payTo: '' },
@@ -72,8 +75,8 @@ export function ApplicationForm({ name, onSent }: { name: string; onSent: () => 
         autoComplete="name"
         autoCapitalize="words"
       />
-      <Picture control={control} kind="photo" onBusyChange={setPhotoBusy} />
-      <Picture control={control} kind="document" onBusyChange={setDocumentBusy} />
+      <Picture control={control} kind="photo" pickerKey={keys.photo} />
+      <Picture control={control} kind="document" pickerKey={keys.document} />
       <ControlledTextField
         control={control}
         name="payTo"

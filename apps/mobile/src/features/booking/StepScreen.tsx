@@ -2,7 +2,7 @@ import { t } from '@errand/messages';
 import { Redirect, router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { type BookingDraft, type BookingStep, bookingSteps, updateDraft, useDraft } from '@/data/bookingDraft';
-import { Button, type ButtonProps, goBack, Screen } from '@/ui';
+import { Button, type ButtonProps, Screen } from '@/ui';
 import { DiscardButton } from './DiscardButton';
 import { type StepParams, stepHref } from './navigation';
 
@@ -46,7 +46,7 @@ export function StepScreen({ draft, step, footer, canDiscard = true, children }:
   return (
     <Screen
       title={t(`booking.${step}.title`)}
-      back={previous ? () => router.dismissTo(stepHref(taskId, previous)) : goBack}
+      back={previous ? () => router.dismissTo(stepHref(taskId, previous)) : true}
       step={{ current: index + 1, total: bookingSteps.length }}
       actions={canDiscard ? <DiscardButton draft={draft} /> : null}
       footer={footer}

@@ -82,7 +82,6 @@ export const DescribeForm = z
     familyMemberId: fields.familyMemberId.unwrap(),
     onSiteContactName: blankOr(PersonName),
     onSiteContactPhone: blankOr(TypedPhone),
-    photoIds: fields.photoIds.unwrap(),
     companionTermsAccepted: fields.companionTermsAccepted.unwrap(),
   })
   .refine((form) => form.forWhom !== 'family' || form.familyMemberId !== null, {
@@ -96,10 +95,10 @@ export const DescribeForm = z
 export type DescribeForm = z.infer<typeof DescribeForm>;
 
 export function describedPart(draft: DescribeForm): DescribeForm {
-  const { category, description, forWhom, familyMemberId, photoIds } = draft;
+  const { category, description, forWhom, familyMemberId } = draft;
   const { onSiteContactName, onSiteContactPhone, companionTermsAccepted } = draft;
   return {
-    ...{ category, description, forWhom, familyMemberId, photoIds },
+    ...{ category, description, forWhom, familyMemberId },
     ...{ onSiteContactName, onSiteContactPhone, companionTermsAccepted },
   };
 }

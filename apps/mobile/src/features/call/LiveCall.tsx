@@ -4,8 +4,8 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { AudioOutput, canOpenSettings, openSettings, VideoView } from '@/device';
-import { Badge, Column, goBack, Notice, Row, radius, space, Text, themes } from '@/ui';
+import { AudioOutput, canOpenSettings, openSettings, toast, VideoView } from '@/device';
+import { Badge, Column, goBack, Notice, Row, radius, space, Text, themes, useAndroidBack } from '@/ui';
 import { CallControl } from './CallControl';
 import { CallStage, Portrait, useOtherName } from './CallStage';
 import { CallStatus } from './CallStatus';
@@ -73,6 +73,8 @@ function Controls({ service }: { service: CallService }): ReactNode {
 }
 
 export function LiveCall({ service, task }: { service: CallService; task: TaskView | undefined }): ReactNode {
+  // Leaving hangs up, and Android's Back is a swipe from the edge that a hand holding the phone makes by accident.
+  useAndroidBack(() => toast(t('call.endToLeave'), 'none'));
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { phase, call, ownVideo, facing, otherVideo, otherAudio, other, cameraProblem } = useStore(service.state);
   const name = useOtherName(task);

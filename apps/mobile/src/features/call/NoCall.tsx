@@ -1,6 +1,6 @@
 import type { TaskView } from '@errand/contract';
 import { heldStatuses, isAmong } from '@errand/domain';
-import { describeError, t } from '@errand/messages';
+import { describeError, formatStopwatch, t } from '@errand/messages';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
@@ -9,7 +9,6 @@ import { requestCall } from '@/data/callIntent';
 import { canOpenSettings, openSettings } from '@/device';
 import { Button, type ButtonProps, Column, goBack, IconButton, Row, Text } from '@/ui';
 import { CallStage, Portrait } from './CallStage';
-import { formatCallLength } from './CallStatus';
 import type { CallState, Outcome } from './service/CallService';
 
 interface Props {
@@ -35,7 +34,7 @@ function explain({ outcome, call, error }: CallState): string | null {
       return t(`call.why.${outcome}`);
     default:
       return call?.answeredAt && call.endedAt
-        ? formatCallLength(Date.parse(call.endedAt) - Date.parse(call.answeredAt))
+        ? formatStopwatch(Date.parse(call.endedAt) - Date.parse(call.answeredAt))
         : null;
   }
 }

@@ -1,11 +1,12 @@
 import { isRefusal, type TaskView } from '@errand/contract';
 import { endedStatuses, heldStatuses, isAmong } from '@errand/domain';
 import { t } from '@errand/messages';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CallButton } from '@/components/CallButton';
 import { ErrorNotice } from '@/components/ErrorNotice';
+import { returnHome } from '@/components/LiveTask';
 import { OfflineBadge } from '@/components/OfflineBadge';
 import { useChat } from '@/data/chat';
 import { useOutgoing } from '@/data/outbox';
@@ -14,6 +15,7 @@ import { useTask } from '@/data/tasks';
 import { Divider, EmptyState, Notice, Row, Screen, SkeletonRows, size, space } from '@/ui';
 import { Composer } from './Composer';
 import { chatRows } from './chatRows';
+import { ExtraNotice } from './ExtraNotice';
 import { MessageList } from './MessageList';
 
 function closedNote(task: TaskView | undefined, isGone: boolean): string | null {
@@ -46,7 +48,7 @@ export function ChatScreen(): ReactNode {
       return <MessageList {...{ taskId, rows, seq, unreadCount, hasOlder, customerName, canSend }} />;
     }
     if (isGone) {
-      const action = { label: t('chat.home'), onPress: () => router.dismissTo(side === 'partner' ? '/partner' : '/') };
+      const action = { label: t('chat.home'), onPress: returnHome };
       return (
         <EmptyState icon="lock" tint="neutral" title={t('chat.goneTitle')} message={t('chat.gone')} action={action} />
       );
@@ -79,7 +81,16 @@ export function ChatScreen(): ReactNode {
           </View>
         )
       }
-      footer={canSend ? <Composer taskId={taskId} side={side} /> : note && <Notice icon="lock" message={note} />}
+      footer={
+        canSend ? (
+          <>
+            <ExtraNotice task={task} />
+            <Composer taskId={taskId} side={side} />
+          </>
+        ) : (
+          note && <Notice icon="lock" message={note} />
+        )
+      }
     >
       <Divider />
       <View style={{ flex: 1 }}>

@@ -1,14 +1,14 @@
 import type { NewMessage } from '@errand/client';
 import { isHeic, MessageBody } from '@errand/contract';
 import { t } from '@errand/messages';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useId, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, type TextInput } from 'react-native';
 import { PhotoTile, Removable } from '@/components/PhotoTile';
 import { usePhotoPicker } from '@/components/usePhotoPicker';
 import { currentOutbox } from '@/data/outbox';
 import { photoUri } from '@/data/photos';
 import { type LocalPhoto, newId } from '@/device';
-import { Chip, Column, IconButton, Notice, Row, space } from '@/ui';
+import { Chip, Column, IconButton, Notice, Row, space, useIsCramped } from '@/ui';
 import { MessageInput } from './MessageInput';
 import { useTypedText } from './useTypedText';
 
@@ -38,8 +38,11 @@ export function Composer({ taskId, side }: { taskId: string; side: 'customer' | 
   const input = useRef<TextInput>(null);
   const [attachments, setAttachments] = useState<Attachment[]>([]);
   const [isStorageFull, setIsStorageFull] = useState(false);
-  const picker = usePhotoPicker(attachments.length, (photo) => setAttachments((held) => [...held, attach(photo)]));
+  const picker = usePhotoPicker(useId(), attachments.length, (photo) =>
+    setAttachments((held) => [...held, attach(photo)]),
+  );
 
+  const isCramped = useIsCramped();
   const body = text.trim();
   const problem = body ? MessageBody.safeParse(body).error?.issues[0]?.message : undefined;
   const hasPhotos = attachments.length > 0 || picker.isBusy;
@@ -98,7 +101,7 @@ export function Composer({ taskId, side }: { taskId: string; side: 'customer' | 
           {picker.busyTiles}
         </Shelf>
       ) : null}
-      {text || hasPhotos ? null : (
+      {text || hasPhotos || isCramped ? null : (
         <Shelf>
           {Object.values<string>(t(`chat.quickReplies.${side}`, { returnObjects: true })).map((reply) => (
             <Chip key={reply} label={reply} onPress={() => queue({ body: reply })} />
@@ -112,7 +115,13 @@ export function Composer({ taskId, side }: { taskId: string; side: 'customer' | 
           disabled={!picker.hasRoom}
           onPress={() => picker.pick('library')}
         />
-        <MessageInput ref={input} text={text} onType={setText} onSend={send} trailing={text ? null : camera} />
+        <MessageInput
+          ref={input}
+          text={text}
+          onType={setText}
+          onSend={send}
+          trailing={text || isCramped ? null : camera}
+        />
         <IconButton icon="arrow-up" variant="filled" label={t('chat.send')} disabled={!canSend} onPress={send} />
       </Row>
     </Column>

@@ -8,8 +8,8 @@ import { useNow } from '@/data/useNow';
 import { Column, Dialog, IconButton, ListRow, Notice, SkeletonRows } from '@/ui';
 import { useWhereabouts } from './useWhereabouts';
 
-function describeHours({ hours }: AreaView): string {
-  if (isAlwaysOpen(hours)) return t('home.area.alwaysOpen');
+function describeHours({ hours, isOpenNow }: AreaView): string {
+  if (isAlwaysOpen(hours)) return t(isOpenNow ? 'home.area.alwaysOpen' : 'home.area.usuallyOpen');
   return t('home.area.hours', { open: formatTimeOfDay(hours.openMinute), close: formatTimeOfDay(hours.closeMinute) });
 }
 

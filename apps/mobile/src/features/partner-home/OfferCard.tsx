@@ -1,16 +1,17 @@
 import { isRefusal, type Offer } from '@errand/contract';
-import { OFFER_MS } from '@errand/domain';
+import { OFFER_MS, SECOND_MS } from '@errand/domain';
 import { describeError, formatKm, formatMinutes, formatMoney, t } from '@errand/messages';
 import { router } from 'expo-router';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { categoryIcons } from '@/components/categoryIcons';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { formatStart } from '@/components/TaskDetails';
 import { taskHref } from '@/components/taskHref';
-import { nowMs } from '@/data/client';
 import { cacheDuty, dropOffer } from '@/data/duty';
 import { useCommand } from '@/data/useCommand';
+import { useNow } from '@/data/useNow';
 import { toast } from '@/device';
 import { Badge, Button, Card, Column, DrainBar, Icon, type IconName, Row, Text, useTheme } from '@/ui';
 
@@ -23,10 +24,15 @@ function Fact({ icon, children }: { icon: IconName; children: string }): ReactNo
   );
 }
 
+/** Reads the server's time at every tick, since after a cold start that is learnt only with the first reply. */
+function TimeLeft({ expiresAt }: Pick<Offer, 'expiresAt'>): ReactNode {
+  const leftMs = Date.parse(expiresAt) - useNow(useReducedMotion() ? SECOND_MS : 100);
+  return <DrainBar label={t('partnerHome.offer.timeLeft')} leftMs={leftMs} totalMs={OFFER_MS} />;
+}
+
 export function OfferCard({ offer }: { offer: Offer }): ReactNode {
   const { taskId, expiresAt } = offer;
   const { colors } = useTheme();
-  const deadlineMs = useMemo(() => Date.now() + Date.parse(expiresAt) - nowMs(), [expiresAt]);
 
   const accept = useCommand('acceptOffer', {
     onSuccess: () => {
@@ -68,7 +74,7 @@ export function OfferCard({ offer }: { offer: Offer }): ReactNode {
           <Fact icon="clock">{formatStart(offer.scheduledAt)}</Fact>
           <Fact icon="route">{size.filter(Boolean).join(' · ')}</Fact>
         </Column>
-        <DrainBar label={t('partnerHome.offer.timeLeft')} deadlineMs={deadlineMs} totalMs={OFFER_MS} />
+        <TimeLeft expiresAt={expiresAt} />
         <ErrorNotice error={accept.error ?? decline.error} />
         <Row gap="sm">
           <Button

@@ -14,7 +14,7 @@ import { TaskHelp } from '@/components/TaskHelp';
 import { TaskMap } from '@/components/TaskMap';
 import { useWhereabouts } from '@/data/whereabouts';
 import { type MapInsets, openDirections, toast } from '@/device';
-import { AmountRow, Button, Divider, IconButton, MapSheet, Row, Section, Text } from '@/ui';
+import { AmountRow, Button, Column, Divider, IconButton, MapSheet, Row, Section, Text } from '@/ui';
 import { Contacts } from './Contacts';
 import { FinishedTask } from './FinishedTask';
 import { GiveBack } from './GiveBack';
@@ -64,16 +64,17 @@ function HeldTask({ task, updatedAtMs }: { task: TaskView; updatedAtMs: number }
       summary={summary}
       footer={<NextStep task={task} />}
     >
-      <Row gap="sm">
+      <Row gap="sm" wrap>
         {next ? (
-          <Button
-            grow
-            compact
-            variant="tonal"
-            icon="navigation"
-            label={t('partnerTask.navigate')}
-            onPress={() => void navigateTo(next.stop)}
-          />
+          <Column style={{ flexGrow: 1 }}>
+            <Button
+              compact
+              variant="tonal"
+              icon="navigation"
+              label={t('partnerTask.navigate')}
+              onPress={() => void navigateTo(next.stop)}
+            />
+          </Column>
         ) : (
           <Text bold style={{ flex: 1 }}>
             {task.forPartner?.customer?.name}

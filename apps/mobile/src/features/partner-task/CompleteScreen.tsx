@@ -9,7 +9,7 @@ import {
   SECOND_MS,
   sumMinor,
 } from '@errand/domain';
-import { describeError, formatMoney, t } from '@errand/messages';
+import { describeError, formatMoney, formatStopwatch, t } from '@errand/messages';
 import { Redirect } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ChatButton } from '@/components/ChatButton';
@@ -25,11 +25,6 @@ import { FinishedTask } from './FinishedTask';
 
 type CodeEntry = NonNullable<TaskView['forPartner']>['codeEntry'];
 
-function clock(leftMs: number): string {
-  const seconds = Math.ceil(leftMs / SECOND_MS);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
-
 /** `leftMs` is null for a lock that only staff can lift. */
 function Locked({ task, leftMs }: { task: TaskView; leftMs: number | null }): ReactNode {
   const message = t(leftMs === null ? 'errors.completion_code_needs_staff' : 'partnerTask.code.locked');
@@ -40,7 +35,7 @@ function Locked({ task, leftMs }: { task: TaskView; leftMs: number | null }): Re
         <Column accessible role="timer" gap="none" align="center">
           <Text color="muted">{t('partnerTask.code.unlocksIn')}</Text>
           <Text variant="display" tabular>
-            {clock(leftMs)}
+            {formatStopwatch(Math.ceil(leftMs / SECOND_MS) * SECOND_MS)}
           </Text>
         </Column>
       )}

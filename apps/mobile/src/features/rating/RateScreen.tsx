@@ -10,6 +10,7 @@ import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { LiveTask, returnHome, TaskSkeleton } from '@/components/LiveTask';
 import { PartnerAvatar } from '@/components/PartnerAvatar';
+import { paymentHref } from '@/components/taskHref';
 import { noteRatingShown, openFeedback } from '@/data/feedback';
 import { useCommand } from '@/data/useCommand';
 import { toast } from '@/device';
@@ -19,7 +20,7 @@ import { Stars } from './Stars';
 import { TipPicker } from './TipPicker';
 
 function openPayment(taskId: string, paymentId: string): void {
-  router.push(`/task/${taskId}/pay?paymentId=${paymentId}`);
+  router.push(paymentHref(taskId, paymentId));
 }
 
 function GivenTip({ task, tip }: { task: TaskView; tip: PaymentView }): ReactNode {

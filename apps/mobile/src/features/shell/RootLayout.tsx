@@ -3,7 +3,7 @@ import { Stack } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { queryClient } from '@/data/queryClient';
 import { resumeSession, suspendSession, useSession } from '@/data/session';
-import { onUncaughtError } from '@/device';
+import { onUncaughtError, preloadMap } from '@/device';
 import { AppShell } from '@/ui';
 import { IncomingCall } from '../call/IncomingCall';
 import { FeedNotifier } from '../feed/FeedNotifier';
@@ -41,6 +41,7 @@ function Routes(): ReactNode {
 export function RootLayout(): ReactNode {
   const role = useSession((session) => session.account?.role);
   useEffect(() => onUncaughtError(reportCrash), []);
+  useEffect(() => void (role && preloadMap()), [role]);
   useEffect(() => {
     void resumeSession();
     return suspendSession;

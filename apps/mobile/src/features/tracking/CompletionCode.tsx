@@ -2,7 +2,7 @@ import { t } from '@errand/messages';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { copyText, toast } from '@/device';
-import { Card, Column, IconButton, Row, space, Text } from '@/ui';
+import { Card, Column, IconButton, Row, space, Text, useIsCramped } from '@/ui';
 
 async function copy(code: string): Promise<void> {
   if (await copyText(code)) toast(t('tracking.code.copied'));
@@ -10,10 +10,12 @@ async function copy(code: string): Promise<void> {
 }
 
 export function CompletionCode({ code }: { code: string }): ReactNode {
+  // The digits must never wrap.
+  const Line = useIsCramped() ? Column : Row;
   return (
     <Card tint="accent" gap="none" style={{ paddingVertical: space.md }}>
-      <Row>
-        <Column grow gap="none">
+      <Line>
+        <Column gap="none" style={{ flexGrow: 1 }}>
           <View accessible role="img" aria-label={t('tracking.code.spoken', { digits: [...code].join(', ') })}>
             <Text variant="secondary" bold color="accent">
               {t('tracking.code.title')}
@@ -24,7 +26,7 @@ export function CompletionCode({ code }: { code: string }): ReactNode {
           </View>
         </Column>
         <IconButton icon="copy" variant="filled" label={t('tracking.code.copy')} onPress={() => void copy(code)} />
-      </Row>
+      </Line>
       <Text variant="secondary">{t('tracking.code.reminder')}</Text>
     </Card>
   );

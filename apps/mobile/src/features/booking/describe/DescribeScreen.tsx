@@ -1,9 +1,10 @@
 import { DraftInput } from '@errand/contract';
 import { defaultExclusionKeywords, matchExclusions, needsReview } from '@errand/domain';
 import { t } from '@errand/messages';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { ControlledTextField } from '@/components/ControlledTextField';
+import { useIsAddingPhotos } from '@/components/usePhotoPicker';
 import { useAreas } from '@/data/areas';
 import { editDraft } from '@/data/bookingDraft';
 import { Checkbox, Column, Notice } from '@/ui';
@@ -11,7 +12,8 @@ import { Conditions, Fact } from '../Conditions';
 import { ContinueButton, type StepProps, StepScreen, useGoOn, WithDraft } from '../StepScreen';
 import { CategoryRow } from './CategoryRow';
 import { ForWhom } from './ForWhom';
-import { OptionalDetails } from './OptionalDetails';
+import { OnSiteContact } from './OnSiteContact';
+import { TaskPhotos } from './TaskPhotos';
 import { useDescribeForm } from './useDescribeForm';
 
 const MIN_LENGTH = Number(DraftInput.shape.description.minLength);
@@ -27,7 +29,7 @@ function Describe({ draft }: StepProps): ReactNode {
   const { category } = draft;
   const form = useDescribeForm(draft);
   const goOn = useGoOn('describe');
-  const [isUploading, setIsUploading] = useState(false);
+  const isUploading = useIsAddingPhotos(draft.taskId);
   const excluded = useExcludedWords(draft.description);
   const isWarned = excluded.length > 0;
 
@@ -87,7 +89,8 @@ function Describe({ draft }: StepProps): ReactNode {
         ) : null}
       </Column>
       <ForWhom form={form} />
-      <OptionalDetails form={form} draft={draft} onUploadingChange={setIsUploading} />
+      <TaskPhotos draft={draft} />
+      <OnSiteContact form={form} draft={draft} />
       <Column>
         {needsReview(category) ? <Fact icon="shield-check" text={t('booking.conditions.other')} /> : null}
         <Conditions category={category} />

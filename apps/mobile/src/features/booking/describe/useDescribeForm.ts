@@ -12,7 +12,6 @@ export type Form = UseFormReturn<DescribeForm>;
 
 const refusedFields = [
   ['phone_invalid', 'onSiteContactPhone'],
-  ['photo_missing', 'photoIds'],
   ['family_member_missing', 'familyMemberId'],
   ['companion_terms_required', 'companionTermsAccepted'],
 ] as const satisfies [ErrorCode, keyof DescribeForm][];

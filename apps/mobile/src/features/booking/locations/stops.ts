@@ -24,7 +24,6 @@ export function moveStop(stops: readonly DraftStop[], from: number, to: number):
   return moved;
 }
 
-/** A pin has room for an address's first part only. */
 export function toPins(stops: readonly Spot[]): (LatLng & { label: string })[] {
-  return stops.map(({ lat, lng, address }) => ({ lat, lng, label: address.replace(/,.*/, '') }));
+  return stops.map(({ lat, lng, address }) => ({ lat, lng, label: address }));
 }

@@ -4,6 +4,8 @@ import { formatMoney, t } from '@errand/messages';
 import { router, useFocusEffect, useIsFocused } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { PriceBreakdown } from '@/components/PriceBreakdown';
+import { paymentHref } from '@/components/taskHref';
+import { useIsAddingPhotos } from '@/components/usePhotoPicker';
 import { useConnection } from '@/data/connection';
 import { useCommand } from '@/data/useCommand';
 import { Button, Notice, Section } from '@/ui';
@@ -27,7 +29,7 @@ export function Quoted({ draft, task, own }: Props): ReactNode {
   const pending = own.payments.find((payment) => payment.status === 'authorized');
   const fresh = useFreshQuote(task, quote, useIsFocused() && !pending && !isOffline);
 
-  const openPayment = (paymentId: string): void => router.navigate(`/task/${taskId}/pay?paymentId=${paymentId}`);
+  const openPayment = (paymentId: string): void => router.navigate(paymentHref(taskId, paymentId));
   const submit = useCommand('submitForReview');
   const pay = useCommand('payBooking', {
     onSuccess: ({ paymentId }) => paymentId && openPayment(paymentId),
@@ -35,6 +37,7 @@ export function Quoted({ draft, task, own }: Props): ReactNode {
   });
   useFocusEffect(useCallback(() => pay.reset, [pay.reset]));
 
+  const waitsFor = useIsAddingPhotos(taskId) ? t('booking.describe.uploading') : null;
   const isChangeShown = isRefusal(pay.error, 'price_changed') && fresh.earlierTotalMinor !== null;
   const refusal = (isChangeShown ? null : pay.error) ?? submit.error ?? fresh.error;
 
@@ -61,11 +64,17 @@ export function Quoted({ draft, task, own }: Props): ReactNode {
         />
       )}
       {own.needsReview ? (
-        <Button label={t('booking.review.submit')} busy={submit.isPending} onPress={() => submit.mutate({ taskId })} />
+        <Button
+          label={t('booking.review.submit')}
+          busy={submit.isPending}
+          disabledReason={waitsFor}
+          onPress={() => submit.mutate({ taskId })}
+        />
       ) : (
         <Button
           label={t('booking.review.pay', { amount: money(quote.total) })}
           busy={pay.isPending}
+          disabledReason={waitsFor}
           onPress={() => pay.mutate({ taskId, totalMinor: quote.total })}
         />
       )}

@@ -6,7 +6,7 @@ import { PhotoStrip } from '@/components/PhotoStrip';
 import { StopList } from '@/components/StopList';
 import type { BookingDraft } from '@/data/bookingDraft';
 import { nowMs } from '@/data/client';
-import { Card, Column, Divider, Icon, IconButton, type IconName, Row, space, Text } from '@/ui';
+import { Card, Column, Divider, Icon, IconButton, type IconName, Row, space, Text, useIsCramped } from '@/ui';
 import { expectedMinutes } from '../draft';
 import { editStep } from '../navigation';
 
@@ -28,9 +28,10 @@ function Part({ editLabel, onEdit, children }: PartProps): ReactNode {
 }
 
 function Lines({ icon, title, details }: { icon: IconName; title: string; details: (string | null)[] }): ReactNode {
+  const isCramped = useIsCramped();
   return (
     <Row align="flex-start">
-      <Icon name={icon} size={24} />
+      {isCramped ? null : <Icon name={icon} size={24} />}
       <Column grow gap="xs">
         <Text bold>{title}</Text>
         {details.filter(Boolean).map((detail) => (

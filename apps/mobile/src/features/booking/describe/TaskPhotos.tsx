@@ -1,0 +1,25 @@
+import { t } from '@errand/messages';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { PhotoField } from '@/components/PhotoField';
+import { currentDraft, editDraft } from '@/data/bookingDraft';
+import { Column, Notice } from '@/ui';
+import type { StepParams } from '../navigation';
+import type { StepProps } from '../StepScreen';
+
+/** Photos go straight into the draft and not through the form, since an upload can outlast the screen. */
+export function TaskPhotos({ draft: { taskId, photoIds } }: StepProps): ReactNode {
+  const { edit } = useLocalSearchParams<StepParams>();
+  const [refusedIds] = useState(edit === 'photo_missing' ? photoIds : null);
+  return (
+    <Column gap="sm">
+      <PhotoField
+        pickerKey={taskId}
+        value={photoIds}
+        onAdd={(photoId) => editDraft(taskId, { photoIds: [...(currentDraft(taskId)?.photoIds ?? []), photoId] })}
+        onRemove={(photoId) => editDraft(taskId, { photoIds: photoIds.filter((id) => id !== photoId) })}
+      />
+      {photoIds === refusedIds ? <Notice tone="danger" message={t('errors.photo_missing')} /> : null}
+    </Column>
+  );
+}
