@@ -46,33 +46,37 @@ async function loudness(page: Page) {
 }
 
 async function twoPhones({ customerAllows = BOTH, partnerAllows = BOTH } = {}) {
-  const [customer, partner] = [await world.customer({ name: 'Meera' }), await world.partner({ name: 'Ravi' })];
+  const [customer, partner] = [
+    await world.customer({ name: 'Test Customer' }),
+    await world.partner({ name: 'Test Partner' }),
+  ];
   const task = await world.bookUntil('on_task', customer, partner);
   const path = cuttablePath();
   const prepare = (page: Page) => Promise.all([page.addInitScript(watchConnections), path.carry(page)]);
-  const [meera, ravi] = await Promise.all([
+  const [caller, callee] = await Promise.all([
     open(customer, `/task/${task.id}`, { permissions: customerAllows, prepare }),
     open(partner, `/chat/${task.id}`, { permissions: partnerAllows, prepare }),
   ]);
-  return { customer, partner, task, path, meera, ravi };
+  return { customer, partner, task, path, caller, callee };
 }
 
 test('two browsers hold a call that can be muted, survives a drop, admits nobody else and ends with the task', async () => {
-  const { customer, partner, task, path, meera, ravi } = await twoPhones();
-  await press(meera, 'Video call');
-  await see(meera, 'Calling…');
-  await see(ravi, 'Incoming video call');
-  await ravi.reload();
-  await press(ravi, 'Answer');
-  const expectVideoBothWays = () => Promise.all([expectVideo(meera, 'Ravi'), expectVideo(ravi, 'Meera')]);
+  const { customer, partner, task, path, caller, callee } = await twoPhones();
+  await press(caller, 'Video call');
+  await see(caller, 'Calling…');
+  await see(callee, 'Incoming video call');
+  await callee.reload();
+  await press(callee, 'Answer');
+  const expectVideoBothWays = () =>
+    Promise.all([expectVideo(caller, 'Test Partner'), expectVideo(callee, 'Test Customer')]);
   await expectVideoBothWays();
 
-  await expect.poll(() => loudness(ravi)).toBeGreaterThan(1e-3);
-  await press(meera, 'Mute');
-  await see(ravi, 'Muted');
-  await expect.poll(() => loudness(ravi)).toBeLessThan(1e-6);
-  await press(meera, 'Unmute');
-  await expect.poll(() => loudness(ravi)).toBeGreaterThan(1e-3);
+  await expect.poll(() => loudness(callee)).toBeGreaterThan(1e-3);
+  await press(caller, 'Mute');
+  await see(callee, 'Muted');
+  await expect.poll(() => loudness(callee)).toBeLessThan(1e-6);
+  await press(caller, 'Unmute');
+  await expect.poll(() => loudness(callee)).toBeGreaterThan(1e-3);
 
   const stranger = await world.customer();
   const [{ meetingRef, round }] = (await customer.api.listLiveCalls()).calls;
@@ -82,73 +86,73 @@ test('two browsers hold a call that can be muted, survives a drop, admits nobody
   await strangersPhone.close();
 
   path.cut();
-  await ravi.context().setOffline(true);
-  await see(meera, 'Reconnecting…');
-  await ravi.context().setOffline(false);
+  await callee.context().setOffline(true);
+  await see(caller, 'Reconnecting…');
+  await callee.context().setOffline(false);
   await expectVideoBothWays();
-  await meera.getByRole('timer').waitFor();
+  await caller.getByRole('timer').waitFor();
   expect((await customer.api.listLiveCalls()).calls).toMatchObject([{ meetingRef, round }]);
 
-  await press(ravi, 'Turn camera off');
-  await see(meera, 'Camera off');
-  await press(ravi, 'Turn camera on');
-  await press(meera, 'Flip camera');
+  await press(callee, 'Turn camera off');
+  await see(caller, 'Camera off');
+  await press(callee, 'Turn camera on');
+  await press(caller, 'Flip camera');
   await expectVideoBothWays();
 
   await partner.api.completeTask({ taskId: task.id, code: task.forCustomer.completionCode });
-  await see(ravi, 'The task is no longer under way.');
-  await expect.poll(() => meera.evaluate(() => window.peer.connectionState)).toBe('closed');
+  await see(callee, 'The task is no longer under way.');
+  await expect.poll(() => caller.evaluate(() => window.peer.connectionState)).toBe('closed');
 });
 
 test('with the camera refused, a caller is heard and still sees the other side, also after a reload', async () => {
-  const { meera, ravi } = await twoPhones({ customerAllows: ['microphone'] });
-  await press(meera, 'Video call');
-  await press(ravi, 'Answer');
-  await see(meera, 'You’re on audio only');
-  await see(ravi, 'Camera off');
-  await expectVideo(meera, 'Ravi');
+  const { caller, callee } = await twoPhones({ customerAllows: ['microphone'] });
+  await press(caller, 'Video call');
+  await press(callee, 'Answer');
+  await see(caller, 'You’re on audio only');
+  await see(callee, 'Camera off');
+  await expectVideo(caller, 'Test Partner');
 
-  await meera.reload();
-  await expectVideo(meera, 'Ravi');
-  await expect.poll(() => loudness(ravi)).toBeGreaterThan(1e-3);
+  await caller.reload();
+  await expectVideo(caller, 'Test Partner');
+  await expect.poll(() => loudness(callee)).toBeGreaterThan(1e-3);
 
-  await press(meera, 'End call');
-  await see(ravi, 'Call ended');
+  await press(caller, 'End call');
+  await see(callee, 'Call ended');
 });
 
 test('with the microphone refused, nobody is rung and the way to allow it is explained', async () => {
   const { customer, taskId } = await twoOnATask(world);
-  const meera = await open(customer, `/task/${taskId}`, { permissions: ['camera'] });
-  await press(meera, 'Video call');
-  await see(meera, 'allow the microphone, then try again');
+  const caller = await open(customer, `/task/${taskId}`, { permissions: ['camera'] });
+  await press(caller, 'Video call');
+  await see(caller, 'allow the microphone, then try again');
   expect(await world.db.selectFrom('call_sessions').selectAll().execute()).toEqual([]);
-  await press(meera, 'Open chat');
-  await meera.waitForURL('**/chat/*');
+  await press(caller, 'Open chat');
+  await caller.waitForURL('**/chat/*');
 });
 
 test('a declined call says so, and one that cannot connect is retried with audio only', async () => {
-  const { path, meera, ravi } = await twoPhones({ partnerAllows: ['microphone'] });
-  await meera.clock.install();
-  await press(meera, 'Video call');
-  await see(ravi, 'Incoming video call');
-  await ravi.keyboard.press('Enter');
-  await press(ravi, 'Decline');
-  await see(meera, 'Call declined');
-  await press(meera, 'Close');
+  const { path, caller, callee } = await twoPhones({ partnerAllows: ['microphone'] });
+  await caller.clock.install();
+  await press(caller, 'Video call');
+  await see(callee, 'Incoming video call');
+  await callee.keyboard.press('Enter');
+  await press(callee, 'Decline');
+  await see(caller, 'Call declined');
+  await press(caller, 'Close');
 
   path.block();
-  await press(meera, 'Video call');
-  await press(ravi, 'Answer');
-  await see(meera, 'Connecting…');
-  await meera.clock.fastForward(20_000);
-  await see(ravi, 'The connection failed');
+  await press(caller, 'Video call');
+  await press(callee, 'Answer');
+  await see(caller, 'Connecting…');
+  await caller.clock.fastForward(20_000);
+  await see(callee, 'The connection failed');
 
   path.unblock();
-  await press(meera, 'Try with audio only');
-  await press(ravi, 'Answer');
-  await expect.poll(() => loudness(meera)).toBeGreaterThan(1e-3);
-  await press(meera, 'Turn camera on');
-  await expectVideo(ravi, 'Meera');
+  await press(caller, 'Try with audio only');
+  await press(callee, 'Answer');
+  await expect.poll(() => loudness(caller)).toBeGreaterThan(1e-3);
+  await press(caller, 'Turn camera on');
+  await expectVideo(callee, 'Test Customer');
 });
 
 test('a simulated partner answers with a moving picture that is labelled as a test stream', async () => {

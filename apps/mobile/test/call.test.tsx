@@ -9,7 +9,7 @@ const patiently = { timeout: 30_000 };
 const world = useWorld();
 
 async function taskUnderWay() {
-  const [customer, partner] = [await world.customer(), await world.partner({ name: 'Ravi' })];
+  const [customer, partner] = [await world.customer(), await world.partner({ name: 'Test Partner' })];
   const { id: taskId } = await world.bookUntil('on_task', customer, partner);
   return { customer, partner, taskId };
 }
@@ -28,7 +28,7 @@ test('a call rings over another screen, is answered, and gives the devices back 
   await see('Connecting…');
   const [{ round }] = (await partner.api.listLiveCalls()).calls;
   await partner.api.sendCallSignals({ meetingRef, round, signals: [{ type: 'offer', sdp: 'v=0\r\n' }] });
-  await screen.findByLabelText('Video of Ravi', {}, patiently);
+  await screen.findByLabelText('Video of Test Partner', {}, patiently);
   expect(phone).toMatchObject({ isRinging: false, isOnLoudspeaker: true });
 
   await press('Mute');

@@ -10,7 +10,7 @@ import { useTheme } from './theme';
 import { motionMs, radius } from './tokens';
 
 type SwipeRowProps = {
-  /** Names the action and its object, such as "Delete Asha". */
+  /** Names the action and its object, such as "Delete stop 2". */
   actionLabel: string;
   icon?: IconName;
   onAction: () => void;

@@ -29,7 +29,7 @@ function ContinueCard(): ReactNode {
   );
 }
 
-/** The first word that is more than an initial or a title, so "Asha" for "Dr. K. Asha Rao". */
+/** The first word that is more than an initial or a title, such as "K." or "Dr.". */
 function familiarName(name: string): string {
   return name.split(/\s+/).find((word) => word.length > 1 && !word.endsWith('.')) ?? name;
 }

@@ -2,7 +2,7 @@ import { endpoints } from '@errand/contract';
 import { expect, test } from 'vitest';
 import { describeCrash } from './describeCrash';
 
-const message = 'No stop at asha@example.com:12:3\n    at Home (http://Asha.example/flat:4:2)';
+const message = 'No stop at someone@example.com:12:3\n    at Home (http://Someone.example/flat:4:2)';
 
 test.each([
   [
@@ -28,5 +28,5 @@ test.each([
 });
 
 test('a thrown string is reported without its text', () => {
-  expect(describeCrash('Asha, 12 Market Rd')).toEqual({ errorName: 'NonError', frames: [] });
+  expect(describeCrash('Someone, 12 Market Rd')).toEqual({ errorName: 'NonError', frames: [] });
 });
