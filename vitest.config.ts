@@ -25,9 +25,10 @@ export default defineConfig({
     projects: [
       project('unit', ['{packages,apps}/*/src/**/*.test.ts']),
       project('server', ['apps/server/test/**/*.test.ts']),
-      project('browser', ['tests/*.test.ts', 'tests/{acceptance,screens,console}/*.test.ts']),
+      project('app', ['tests/*.test.ts', 'tests/acceptance/*.test.ts']),
       project('simulation', ['tests/simulation/*.test.ts']),
-      // These need a Postgres server, and are left out of `npm test`.
+      // Left out of `npm test`: the first would add minutes, and the second needs a Postgres server.
+      project('screens', ['tests/{screens,console}/*.test.ts']),
       project('postgres', ['tests/postgres/*.test.ts']),
     ],
   },

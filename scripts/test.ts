@@ -26,7 +26,8 @@ await buildServer();
 
 // Arguments pick some of Vitest's tests, and leave Jest out.
 const filters = process.argv.slice(2);
-const projects = ['unit', 'server', 'browser', 'simulation'].map((name) => `--project=${name}`);
+const names = ['unit', 'server', 'app', 'simulation', ...(filters.length > 0 ? ['screens'] : [])];
+const projects = names.map((name) => `--project=${name}`);
 const reporter = filters.length > 0 ? 'verbose' : 'default';
 const tallies = [
   await runSuite('vitest', ['run', ...projects, `--reporter=${reporter}`, '--reporter=json', ...filters], root),
