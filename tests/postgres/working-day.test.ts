@@ -178,7 +178,7 @@ test('staff take an empty server through a working day, and its ledger adds up',
   await see(customer, 'Your task is under way');
   // The portrait from the partner's application, which is the only picture on this screen.
   await expect
-    .poll(() => customer.locator('img[src^="blob:"]').evaluate((image) => image.naturalWidth))
+    .poll(() => customer.locator('img[src^="data:image/jpeg"]').evaluate((image) => image.naturalWidth))
     .toBeGreaterThan(0);
   await rescue(desk);
   await see(customer, 'How did Test Partner do?');
