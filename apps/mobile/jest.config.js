@@ -65,5 +65,7 @@ function project(platform) {
 module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: '<rootDir>/test/support/makeTemplate.js',
+  // The default leaves a core idle, which is half of a small machine.
+  maxWorkers: Math.min(require('node:os').availableParallelism(), 4),
   testTimeout: 90_000,
 };
